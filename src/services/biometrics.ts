@@ -1,0 +1,4 @@
+export interface Biometrics {
+  /** Weak biometrics do not count. */
+  isEnrolled(): Promise<boolean>;
+}

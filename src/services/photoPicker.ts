@@ -1,0 +1,4 @@
+export interface PhotoPicker {
+  /** Returns true if the user grants camera access. */
+  requestCameraPermission(): Promise<boolean>;
+}

@@ -1,0 +1,48 @@
+import { convertToAsciiDigits } from './digits';
+
+/** Each Dari letter, with the Arabic, Urdu and Pashto letters that are typed for it. */
+const LETTER_VARIANTS = {
+  ی: 'يىېۍےئ',
+  ک: 'ك',
+  گ: 'ګ',
+  ه: 'ةۀہھە',
+  ا: 'ٱ',
+  ت: 'ټٹ',
+  د: 'ډڈ',
+  ر: 'ړڑ',
+  ن: 'ڼ',
+  ش: 'ښ',
+  ژ: 'ږ',
+  چ: 'څ',
+  ج: 'ځ',
+};
+
+const LETTERS_BY_VARIANT = new Map(
+  Object.entries(LETTER_VARIANTS).flatMap(([letter, variants]) => [...variants].map((variant) => [variant, letter])),
+);
+const VARIANT_PATTERN = new RegExp(`[${Object.values(LETTER_VARIANTS).join('')}]`, 'g');
+
+/** Returns the normalized words of `text`. A decimal number stays one word. */
+export function getSearchWords(text: string): string[] {
+  const normalized = convertToAsciiDigits(text.normalize('NFKD'))
+    .replaceAll('\u200c', ' ')
+    .replace(/[\p{M}\p{Cf}\u0640\u0621]/gu, '')
+    .replace(/(\d)[,،٬](?=(\d{2}[,،٬])*\d{3}(?!\d))/g, '$1')
+    .replaceAll('٫', '.')
+    .replace(VARIANT_PATTERN, (variant) => LETTERS_BY_VARIANT.get(variant) ?? variant)
+    .toLowerCase();
+  return normalized.match(/\d+\.\d+|[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Returns the stored form of `text`: a space precedes every word, so a word prefix is the substring ` prefix`. */
+export function buildSearchText(text: string): string {
+  return getSearchWords(text)
+    .map((word) => ` ${word}`)
+    .join('');
+}
+
+/** Returns true when every word of `query` is a prefix of a word of `text`. */
+export function matchesSearch(text: string, query: string): boolean {
+  const searchText = buildSearchText(text);
+  return getSearchWords(query).every((word) => searchText.includes(` ${word}`));
+}
