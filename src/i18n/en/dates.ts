@@ -1,0 +1,22 @@
+export const dates = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  relativeDate: '{{day}}, {{date}}',
+  range: '{{start}} to {{end}}',
+  year: '{{year}}',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  jumpHint: 'Choose a month and year',
+  chooseFirstDay: 'Or tap the first day',
+  chooseLastDay: 'From {{start}}. Now tap the last day',
+  wholeMonth: 'All of {{month}}',
+  futureNotice: 'This date is in the future. It counts in the balance from now.',
+  presets: {
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    allTime: 'All time',
+  },
+};

@@ -1,0 +1,62 @@
+export const errors = {
+  writeFailed: 'Could not save. Nothing was changed. Check your free storage and try again.',
+  loadFailed: {
+    title: 'Could not load this',
+    message: 'Your books have not been changed.',
+  },
+  notFound: {
+    title: 'Nothing here',
+    message: 'This page does not exist, or what it showed has been deleted.',
+    action: 'Go to the Dashboard',
+  },
+  openFailed: {
+    title: 'Could not open your books',
+    message:
+      'Nothing has been deleted. Free some storage and try again. Do not uninstall Sarjam: that would erase your books.',
+  },
+  newerDatabase: {
+    title: 'Update Sarjam',
+    message: 'A newer version of Sarjam saved these books. Install it over this one to open them.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Everything you saved is safe on this phone.',
+  },
+  fields: {
+    invalid: 'Check this value.',
+    required: 'Fill this in.',
+    choice_required: 'Choose one.',
+    text_too_long: 'Use at most {{maxLength, digits}} characters.',
+    name_taken: 'You already use this name.',
+    currency_code_format: 'Use 3 to 5 English letters, such as EUR.',
+    currency_symbol_format: 'Start with a letter or a currency sign, and use no digits.',
+    phone_number_invalid:
+      'Enter one number, such as 0701234567. Outside Afghanistan, start with + and the country code.',
+    empty: 'Enter an amount.',
+    not_a_number: 'Write the amount in digits, in this currency.',
+    invalid_grouping: 'Check the commas and spaces, or leave them out.',
+    too_many_decimals: 'Too many decimal places: this currency has {{decimals, digits}}.',
+    no_decimals: 'This currency has no decimal places.',
+    negative: 'The amount cannot be negative.',
+    zero: 'The amount must be more than zero.',
+    too_large: 'This amount is too large.',
+    too_long: 'This is too long for an amount.',
+  },
+  rules: {
+    record_not_found: 'This has been deleted.',
+    account_archived: 'This account is archived. Unarchive it first.',
+    account_currency_locked: 'The currency cannot change once the account has entries.',
+    opening_date_after_first_entry: 'The opening date cannot be after the first entry.',
+    entry_linked: 'Change this entry from its expense or transfer.',
+    transfer_same_account: 'Choose two different accounts.',
+    transfer_amounts_differ: 'In one currency, both amounts must be equal.',
+    payment_currency_mismatch: 'Choose an account in the currency of this expense.',
+    category_archived: 'This category is archived. Choose another.',
+    last_active_category: 'Keep at least one category active.',
+    vendor_archived: 'This vendor is archived. Choose another.',
+    vendor_in_use: 'A vendor with expenses can only be archived.',
+    currency_code_taken: 'You already have a currency with this code.',
+    currency_in_use: 'An account or an expense uses this currency.',
+    last_currency: 'Keep at least one currency.',
+  },
+};

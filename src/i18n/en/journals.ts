@@ -1,0 +1,3 @@
+export const journals = {
+  title: 'Journals',
+};

@@ -1,0 +1,4 @@
+export const onboarding = {
+  tagline: 'Your books, on your phone only',
+  chooseLanguage: 'Choose a language',
+};

@@ -1,0 +1,5 @@
+import type { categories as english } from '../en/categories';
+
+export const categories: typeof english = {
+  title: 'کتگوری‌ها',
+};

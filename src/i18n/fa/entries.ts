@@ -1,0 +1,24 @@
+import type { entries as english } from '../en/entries';
+
+export const entries: typeof english = {
+  title: 'معامله',
+  kind: 'نوع معامله',
+  kinds: {
+    deposit: 'دریافت',
+    withdrawal: 'برداشت',
+  },
+  saved: {
+    deposit: 'دریافت ثبت شد',
+    withdrawal: 'برداشت ثبت شد',
+  },
+  balanceAfter: 'بیلانس بعدی:',
+  negativeWarning: 'با این معامله بیلانس منفی می‌شود. باز هم می‌توانید ثبت کنید.',
+  openingDateNotice:
+    '{{name, isolate}} در {{openingDate}} افتتاح شده است. با ثبت، تاریخ افتتاح به عقب می‌رود و بیلانس آن {{balance}} می‌شود.',
+  delete: {
+    action: 'حذف معامله',
+    title: 'این معامله حذف شود؟',
+    message: 'بیلانس {{balance}} می‌شود. این کار برگشت ندارد.',
+    done: 'معامله حذف شد',
+  },
+};

@@ -1,0 +1,5 @@
+import type { expenses as english } from '../en/expenses';
+
+export const expenses: typeof english = {
+  title: 'مصرف',
+};

@@ -1,0 +1,5 @@
+import type { journals as english } from '../en/journals';
+
+export const journals: typeof english = {
+  title: 'روزنامچه‌ها',
+};

@@ -1,0 +1,5 @@
+import type { lock as english } from '../en/lock';
+
+export const lock: typeof english = {
+  title: 'قفل برنامه',
+};

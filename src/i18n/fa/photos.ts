@@ -1,0 +1,5 @@
+import type { photos as english } from '../en/photos';
+
+export const photos: typeof english = {
+  title: 'عکس',
+};

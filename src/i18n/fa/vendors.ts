@@ -1,0 +1,5 @@
+import type { vendors as english } from '../en/vendors';
+
+export const vendors: typeof english = {
+  title: 'فروشندگان',
+};

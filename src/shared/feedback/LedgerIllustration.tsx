@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
+
+import { defineStyles } from '@/src/theme/defineStyles';
+import { radii } from '@/src/theme/tokens';
+import { useColors } from '@/src/theme/useColors';
+
+import { Icon, type IconName } from '../ui/Icon';
+
+/** A ledger page with a badge that says what the state is about. */
+export function LedgerIllustration({ icon, isError }: { icon: IconName; isError: boolean }): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.illustration}>
+      <Svg width={168} height={168} viewBox="0 0 168 168">
+        <Circle cx={84} cy={84} r={84} fill={colors.primaryTint} />
+        <Rect x={32} y={22} width={96} height={124} rx={14} fill={colors.brandSurface} transform="rotate(-8 80 84)" />
+        <Rect x={38} y={20} width={102} height={128} rx={14} fill={colors.surface} stroke={colors.border} />
+        <Path
+          d="M57 48h34m18 0h12M57 70h24m22 0h18M57 92h30m22 0h12"
+          stroke={colors.border}
+          strokeWidth={7}
+          strokeLinecap="round"
+        />
+        <Path d="M56 116h66M56 123h66" stroke={colors.primary} strokeWidth={3} strokeLinecap="round" />
+      </Svg>
+      <View style={[styles.badge, isError && styles.errorBadge]}>
+        <Icon name={icon} size={26} color={isError ? 'onNegative' : 'onAccent'} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  illustration: { alignSelf: 'center' },
+  badge: {
+    position: 'absolute',
+    end: 2,
+    bottom: 20,
+    padding: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+  errorBadge: { backgroundColor: colors.negative },
+}));

@@ -1,0 +1,30 @@
+import { PortalHost, PortalProvider } from '@gorhom/portal';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Toaster } from 'sonner-native';
+
+import { ConfirmationSheet } from './ConfirmationSheet';
+import { useIsAnySheetOpen } from './Sheet';
+
+/** Draws sheets and toasts above `children`. Neither uses a native window, so a sibling view can cover both. */
+export function OverlayHost({ children }: PropsWithChildren): ReactNode {
+  const isAnySheetOpen = useIsAnySheetOpen();
+  return (
+    <PortalProvider shouldAddRootHost={false}>
+      <View collapsable={false} aria-hidden={isAnySheetOpen} style={styles.content}>
+        {children}
+      </View>
+      <ConfirmationSheet />
+      <PortalHost name="root" />
+      <View style={styles.toasts}>
+        <Toaster position="top-center" visibleToasts={1} fullWindowOverlay={false} />
+      </View>
+    </PortalProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // A toast lies over the header, whose buttons must stay usable.
+  toasts: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

@@ -1,0 +1,167 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { defineStyles } from '@/src/theme/defineStyles';
+import { contentColumn, durations, radii, spacing } from '@/src/theme/tokens';
+
+import { useBackButton } from '../hooks/useBackButton';
+import { AppText } from '../ui/AppText';
+
+const ANIMATION_CONFIG = { duration: durations.medium };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+const useSheetStore = create(() => ({ openCount: 0 }));
+
+export function useIsAnySheetOpen(): boolean {
+  return useSheetStore((state) => state.openCount > 0);
+}
+
+export interface SheetVisibility {
+  isOpen: boolean;
+  onClose(): void;
+}
+
+interface SheetProps extends SheetVisibility, PropsWithChildren {
+  title?: string;
+  /** For a sheet with a search field, which must stay above the keyboard as its list shrinks. */
+  isFullHeight?: boolean;
+}
+
+/**
+ * A bottom sheet, drawn by `OverlayHost` inside the React tree so that the lock covers it.
+ * Its children see the app-wide contexts only, and a text input among them must keep its state inside the sheet.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  const { isOpen } = props;
+  const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
+  const [presentationCount, setPresentationCount] = useState(0);
+
+  if (isOpen && phase !== 'open') {
+    setPhase('open');
+    setPresentationCount(presentationCount + 1);
+  } else if (!isOpen && phase === 'open') {
+    setPhase('closing');
+  }
+
+  useEffect(() => {
+    if (phase !== 'closing') return;
+    const timeout = setTimeout(() => setPhase('closed'), durations.medium);
+    return () => clearTimeout(timeout);
+  }, [phase]);
+
+  if (phase === 'closed') return null;
+  return (
+    <Portal key={presentationCount}>
+      <PresentedSheet {...props} />
+    </Portal>
+  );
+}
+
+function PresentedSheet({ isOpen, onClose, title, isFullHeight = false, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  useBackButton(isOpen, onClose);
+
+  useEffect(() => {
+    if (!isOpen) {
+      sheetRef.current?.close();
+      return;
+    }
+    Keyboard.dismiss();
+    useSheetStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
+    return () => useSheetStore.setState(({ openCount }) => ({ openCount: openCount - 1 }));
+  }, [isOpen]);
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-hidden={!isOpen}
+      style={isOpen ? styles.overlay : styles.closingOverlay}
+      onAccessibilityEscape={onClose}
+    >
+      <BottomSheet
+        ref={sheetRef}
+        // By default the sheet is one accessibility element, which hides its controls from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableDynamicSizing={!isFullHeight}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={insets.top + spacing.xxl}
+        animationConfigs={ANIMATION_CONFIG}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={isOpen ? onClose : undefined}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+            {title ? (
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+            ) : null}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+// The library's own backdrop, background and handle carry English accessibility labels.
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.close')}
+    />
+  );
+}
+
+function SheetBackground(): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.background} />;
+}
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = defineStyles((colors) => ({
+  overlay: { ...StyleSheet.absoluteFill },
+  closingOverlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  background: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'none',
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    width: 44,
+    height: 5,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  content: { ...contentColumn, gap: spacing.sm, paddingTop: spacing.xs },
+}));

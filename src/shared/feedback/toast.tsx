@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { defineStyles } from '@/src/theme/defineStyles';
+import { contentColumn, radii, spacing } from '@/src/theme/tokens';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+
+type ToastKind = 'success' | 'error';
+
+const DURATIONS_MS: Record<ToastKind, number> = { success: 2000, error: 5000 };
+
+export function showToast(kind: ToastKind, message: string): void {
+  toast.custom(<ToastMessage kind={kind} message={message} />, { duration: DURATIONS_MS[kind] });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastMessage({ kind, message }: { kind: ToastKind; message: string }): ReactNode {
+  const styles = useStyles();
+  const color = kind === 'success' ? 'onAccent' : 'onNegative';
+  return (
+    <View style={styles.column}>
+      <View role="alert" style={[styles.toast, styles[kind]]}>
+        <Icon name={kind === 'success' ? 'check-circle' : 'alert-circle'} color={color} />
+        <AppText variant="label" color={color} style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  column: { ...contentColumn, alignItems: 'center' },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
+  success: { backgroundColor: colors.accent },
+  error: { backgroundColor: colors.negative },
+  message: { flexShrink: 1 },
+}));

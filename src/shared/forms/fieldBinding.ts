@@ -1,0 +1,7 @@
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
+
+/** Binds a field component to one string value of a react-hook-form form. */
+export interface FieldBinding<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}

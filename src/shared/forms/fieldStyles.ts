@@ -1,0 +1,20 @@
+import { defineStyles } from '@/src/theme/defineStyles';
+import { radii, sizes, spacing } from '@/src/theme/tokens';
+
+/** The bordered box that text, search and select fields share. */
+export const useFieldStyles = defineStyles((colors) => ({
+  frame: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focusedFrame: { borderColor: colors.primary },
+  invalidFrame: { borderColor: colors.negative },
+  body: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs },
+}));

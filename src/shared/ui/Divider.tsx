@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { defineStyles } from '@/src/theme/defineStyles';
+
+export function Divider(): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.divider} />;
+}
+
+const useStyles = defineStyles((colors) => ({ divider: { height: 1, backgroundColor: colors.border } }));

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Currency } from '@/src/data/records';
+import { useLanguage } from '@/src/stores/language';
+import type { ColorName } from '@/src/theme/colors';
+import { spacing } from '@/src/theme/tokens';
+import type { TextVariant } from '@/src/theme/typography';
+
+import { useMoneyFormatter } from '../hooks/useMoneyFormatter';
+import { getCurrencyUnit } from '../lib/recordNames';
+import { AppText } from './AppText';
+
+interface MoneyProps {
+  /** Minor units. */
+  amount: number;
+  currency: Currency;
+  variant?: TextVariant;
+  color?: ColorName;
+  showUnit?: boolean;
+  showPlusSign?: boolean;
+}
+
+/** Red is for a negative balance. Money out is not red. */
+export function getBalanceColor(balance: number, defaultColor: ColorName = 'text'): ColorName {
+  return balance < 0 ? 'negative' : defaultColor;
+}
+
+/** An amount followed by its lighter unit. */
+export function Money({
+  amount,
+  currency,
+  variant = 'bodyBold',
+  color = 'text',
+  showUnit = true,
+  showPlusSign,
+}: MoneyProps): ReactNode {
+  const language = useLanguage();
+  const { formatFigure } = useMoneyFormatter();
+  return (
+    <View style={styles.row}>
+      <AppText variant={variant} color={color} style={styles.figure}>
+        {formatFigure(amount, currency, { showPlusSign })}
+      </AppText>
+      {showUnit && (
+        <AppText variant="caption" color={color === 'text' ? 'secondaryText' : color}>
+          {getCurrencyUnit(currency, language)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  figure: { maxWidth: '100%' },
+});

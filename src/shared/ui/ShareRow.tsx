@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Currency } from '@/src/data/records';
+import { useLanguage } from '@/src/stores/language';
+import { defineStyles } from '@/src/theme/defineStyles';
+import { radii, sizes, spacing } from '@/src/theme/tokens';
+
+import { formatPercentage } from '../lib/digits';
+import { AppText } from './AppText';
+import { Money } from './Money';
+import { Touchable } from './Touchable';
+
+interface ShareRowProps {
+  name: string;
+  leading: ReactNode;
+  amount: number;
+  /** The positive total of which `amount` is a share. */
+  total: number;
+  currency: Currency;
+  hexColor: string;
+  onPress(): void;
+}
+
+/** One line of a spending breakdown: name, percentage, amount and a bar. */
+export function ShareRow({ name, leading, amount, total, currency, hexColor, onPress }: ShareRowProps): ReactNode {
+  const styles = useStyles();
+  const language = useLanguage();
+  const ratio = amount / total;
+  return (
+    <Touchable style={styles.row} onPress={() => onPress()}>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.figures}>
+          <View style={styles.names}>
+            <AppText variant="bodyBold" numberOfLines={1} style={styles.name}>
+              {name}
+            </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {formatPercentage(ratio, language)}
+            </AppText>
+          </View>
+          <Money amount={amount} currency={currency} showUnit={false} />
+        </View>
+        <View style={styles.track}>
+          <View style={[styles.bar, { width: `${ratio * 100}%`, backgroundColor: hexColor }]} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  row: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
+  body: { flex: 1, gap: spacing.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.sm },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 110, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  name: { flexShrink: 1 },
+  track: { borderRadius: radii.pill, backgroundColor: colors.primaryTint },
+  bar: { height: 6, minWidth: 6, borderRadius: radii.pill },
+}));

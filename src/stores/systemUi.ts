@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+const useSystemUiStore = create(() => ({ openCount: 0 }));
+
+/** Returns true while a system screen that the app itself opened is showing. */
+export function isSystemUiOpen(): boolean {
+  return useSystemUiStore.getState().openCount > 0;
+}
+
+/**
+ * Runs an operation that opens a camera, picker, share sheet, print dialog or permission dialog.
+ * Android reports each as a move to the background, which would otherwise lock the app.
+ */
+export async function trackSystemUi<Result>(operation: () => Promise<Result>): Promise<Result> {
+  useSystemUiStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
+  try {
+    return await operation();
+  } finally {
+    useSystemUiStore.setState(({ openCount }) => ({ openCount: openCount - 1 }));
+  }
+}
