@@ -1,0 +1,1 @@
+export { ReportNameFormScreen as default } from '@/src/features/settings/components/ReportNameFormScreen';

@@ -1,0 +1,53 @@
+const en = {
+  shopName: 'Shamshad Grocery',
+  till: 'Shop till',
+  safe: 'Home safe',
+  bank: 'Business account',
+  exchanger: 'Market exchanger',
+  oldTill: 'Old stall',
+  flourVendor: 'Flour wholesaler',
+  oilVendor: 'Haji Karim Trading',
+  landlord: 'Landlord',
+  driver: 'Nasir the driver',
+  sales: 'Daily sales',
+  partnerDraw: "Partner's draw",
+  remittance: 'Remittance to Herat',
+  flour: '4 sacks of flour',
+  oil: 'Cooking oil',
+  rice: 'Rice and sugar',
+  delivery: 'Delivery',
+  lunch: 'Lunch',
+  rent: 'Monthly rent',
+  wages: 'Shop assistant',
+  storeroom: 'Storeroom rent',
+  customs: 'Freight from Torkham',
+};
+
+const fa: typeof en = {
+  shopName: 'خوراکه‌فروشی شمشاد',
+  till: 'دخل دکان',
+  safe: 'سیف خانه',
+  bank: 'حساب جاری',
+  exchanger: 'صرافی سرای',
+  oldTill: 'غرفه سابقه',
+  flourVendor: 'عمده‌فروشی آرد',
+  oilVendor: 'شرکت حاجی کریم',
+  landlord: 'صاحب دکان',
+  driver: 'نصیر موتروان',
+  sales: 'فروشات روز',
+  partnerDraw: 'برداشت شریک',
+  remittance: 'حواله به هرات',
+  flour: '۴ بوجی آرد',
+  oil: 'روغن',
+  rice: 'برنج و بوره',
+  delivery: 'کرایه زرنج',
+  lunch: 'نان چاشت',
+  rent: 'کرایه ماهوار',
+  wages: 'معاش شاگرد',
+  storeroom: 'کرایه گدام',
+  customs: 'باربری از تورخم',
+};
+
+export const SHOP_TEXT = { en, fa };
+
+export type ShopText = typeof en;

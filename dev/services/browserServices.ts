@@ -1,0 +1,34 @@
+import { systemClock } from '@/src/services/clock';
+import { expoCryptography } from '@/src/services/expo/cryptography';
+import type { Services } from '@/src/services/services';
+import { createFakeHaptics } from '@/test/fakes/haptics';
+
+import { browserLifecycle } from './appLifecycle';
+import { browserLocale } from './deviceLocale';
+import { createBrowserDocuments } from './documents';
+import { createBrowserFileStore } from './fileStore';
+import { browserLinks } from './links';
+import { createBrowserLockServices } from './lockServices';
+import { browserPhotoPicker } from './photoPicker';
+import { createBrowserPrinter } from './printer';
+import { createBrowserSharing } from './sharing';
+import { createBrowserSqlDriver } from './sqlDriver';
+
+export async function createBrowserServices(): Promise<Services> {
+  const files = await createBrowserFileStore();
+  return {
+    ...createBrowserLockServices(),
+    clock: systemClock,
+    cryptography: expoCryptography,
+    documents: createBrowserDocuments(files),
+    files,
+    haptics: createFakeHaptics(),
+    lifecycle: browserLifecycle,
+    links: browserLinks,
+    locale: browserLocale,
+    photoPicker: browserPhotoPicker,
+    printer: createBrowserPrinter(files),
+    sharing: createBrowserSharing(files),
+    sqlDriver: await createBrowserSqlDriver(),
+  };
+}

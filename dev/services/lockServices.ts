@@ -1,0 +1,1 @@
+export { createFakeLockServices as createBrowserLockServices } from '@/test/fakes/lockServices';

@@ -1,0 +1,1 @@
+export { createFakePrinter as createBrowserPrinter } from '@/test/fakes/printer';

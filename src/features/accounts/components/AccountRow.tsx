@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AccountWithBalance } from '@/src/data/repositories/accounts';
+import { AppText } from '@/src/shared/ui/AppText';
+import { ListRow } from '@/src/shared/ui/ListRow';
+import { getBalanceColor, Money } from '@/src/shared/ui/Money';
+
+import { AccountTile } from './AccountTile';
+
+export function AccountRow({ account, onPress }: { account: AccountWithBalance; onPress?(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { name, type, balance, currency } = account;
+  return (
+    <ListRow
+      title={name}
+      subtitle={t(`accounts.types.${type}`)}
+      leading={<AccountTile type={type} />}
+      trailing={
+        <>
+          <Money amount={balance} currency={currency} color={getBalanceColor(balance)} />
+          {type === 'sarafi' && balance < 0 && (
+            <AppText variant="caption" color="secondaryText">
+              {t('accounts.youOwe')}
+            </AppText>
+          )}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

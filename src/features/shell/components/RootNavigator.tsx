@@ -1,0 +1,17 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { OverlayHost } from '@/src/shared/feedback/OverlayHost';
+import { useColors } from '@/src/theme/useColors';
+
+export function RootNavigator(): ReactNode {
+  const colors = useColors();
+  return (
+    <KeyboardProvider>
+      <OverlayHost>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      </OverlayHost>
+    </KeyboardProvider>
+  );
+}
