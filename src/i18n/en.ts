@@ -17,6 +17,7 @@ import { presets } from './en/presets';
 import { reports } from './en/reports';
 import { settings } from './en/settings';
 import { transfers } from './en/transfers';
+import { vendorProfile } from './en/vendorProfile';
 import { vendors } from './en/vendors';
 
 export const en = {
@@ -39,5 +40,6 @@ export const en = {
   reports,
   settings,
   transfers,
+  vendorProfile,
   vendors,
 };

@@ -18,6 +18,7 @@ import { presets } from './fa/presets';
 import { reports } from './fa/reports';
 import { settings } from './fa/settings';
 import { transfers } from './fa/transfers';
+import { vendorProfile } from './fa/vendorProfile';
 import { vendors } from './fa/vendors';
 
 export const fa: typeof en = {
@@ -40,5 +41,6 @@ export const fa: typeof en = {
   reports,
   settings,
   transfers,
+  vendorProfile,
   vendors,
 };
