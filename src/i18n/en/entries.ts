@@ -5,6 +5,7 @@ export const entries = {
     deposit: 'Deposit',
     withdrawal: 'Withdrawal',
   },
+  expense: 'Expense',
   saved: {
     deposit: 'Deposit saved',
     withdrawal: 'Withdrawal saved',

@@ -7,6 +7,7 @@ export const entries: typeof english = {
     deposit: 'دریافت',
     withdrawal: 'برداشت',
   },
+  expense: 'مصرف',
   saved: {
     deposit: 'دریافت ثبت شد',
     withdrawal: 'برداشت ثبت شد',
