@@ -21,6 +21,7 @@ const LETTERS_BY_VARIANT = new Map(
   Object.entries(LETTER_VARIANTS).flatMap(([letter, variants]) => [...variants].map((variant) => [variant, letter])),
 );
 const VARIANT_PATTERN = new RegExp(`[${Object.values(LETTER_VARIANTS).join('')}]`, 'g');
+const WRITTEN_WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
 /** Returns the normalized words of `text`. A decimal number stays one word. */
 export function getSearchWords(text: string): string[] {
@@ -45,4 +46,14 @@ export function buildSearchText(text: string): string {
 export function matchesSearch(text: string, query: string): boolean {
   const searchText = buildSearchText(text);
   return getSearchWords(query).every((word) => searchText.includes(` ${word}`));
+}
+
+/** Returns the word of `text` whose normalized form is `searchWord`, spelled as in `text`. */
+export function findWrittenWord(text: string, searchWord: string): string | undefined {
+  return text.match(WRITTEN_WORD_PATTERN)?.find((word) => getSearchWords(word).join(' ') === searchWord);
+}
+
+/** Replaces each word of `text` whose normalized form is a key of `replacements`, and keeps the rest as written. */
+export function replaceWrittenWords(text: string, replacements: ReadonlyMap<string, string>): string {
+  return text.replace(WRITTEN_WORD_PATTERN, (word) => replacements.get(getSearchWords(word).join(' ')) ?? word);
 }

@@ -1,0 +1,106 @@
+import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+
+import { parseAmount } from '@/src/shared/lib/amountParser';
+import type { DateRange } from '@/src/shared/lib/isoDate';
+import type { Language } from '@/src/shared/lib/language';
+import { getCategoryName } from '@/src/shared/lib/recordNames';
+import { buildSearchText, getSearchWords } from '@/src/shared/lib/searchText';
+
+import type { Orm } from '../database';
+import { isInRange } from '../expressions';
+import { expenses } from '../schema';
+import { selectCategories } from './categories';
+import { selectVendors } from './vendors';
+
+/** What the user chose in a journal. Null and an empty `searchQuery` restrict nothing. */
+export interface ExpenseFilter {
+  currencyCode: string;
+  range: DateRange | null;
+  categoryId: string | null;
+  vendorId: string | null;
+  searchQuery: string;
+}
+
+/** One normalized word of a search, with what it matches besides a description. */
+interface SearchTerm {
+  word: string;
+  /** Minor units, or null if `word` is not an amount. */
+  amount: number | null;
+  categoryIds: string[];
+  vendorIds: string[];
+}
+
+/** A filter whose search words have been matched against names, so that SQL alone selects its rows. */
+export interface ResolvedExpenseFilter extends Omit<ExpenseFilter, 'searchQuery'> {
+  searchTerms: SearchTerm[];
+}
+
+interface SearchableName {
+  id: string;
+  name: string;
+  searchText: string;
+}
+
+export interface SearchableNames {
+  categories: SearchableName[];
+  vendors: SearchableName[];
+}
+
+function createSearchableName(id: string, name: string): SearchableName {
+  return { id, name, searchText: buildSearchText(name) };
+}
+
+/** SQL cannot match these names: a built-in category's name depends on `language`, and none is stored normalized. */
+export async function selectSearchableNames(orm: Orm, language: Language): Promise<SearchableNames> {
+  const categories = await selectCategories(orm);
+  const vendors = await selectVendors(orm);
+  return {
+    categories: categories.map((category) => createSearchableName(category.id, getCategoryName(category, language))),
+    vendors: vendors.map((vendor) => createSearchableName(vendor.id, vendor.name)),
+  };
+}
+
+function findMatchingIds(names: SearchableName[], word: string): string[] {
+  return names.filter(({ searchText }) => searchText.includes(` ${word}`)).map(({ id }) => id);
+}
+
+export function resolveFilter(
+  { searchQuery, ...restrictions }: ExpenseFilter,
+  names: SearchableNames,
+  decimals: number,
+): ResolvedExpenseFilter {
+  const searchTerms = [...new Set(getSearchWords(searchQuery))].map((word) => {
+    const parseResult = parseAmount(word, { decimals, units: [] });
+    return {
+      word,
+      amount: parseResult.isValid ? parseResult.amount : null,
+      categoryIds: findMatchingIds(names.categories, word),
+      vendorIds: findMatchingIds(names.vendors, word),
+    };
+  });
+  return { ...restrictions, searchTerms };
+}
+
+/** Matches the expenses whose normalized description contains `substring`. */
+export function hasSearchSubstring(substring: string): SQL {
+  return sql`instr(${expenses.searchText}, ${substring}) > 0`;
+}
+
+function buildTermCondition({ word, amount, categoryIds, vendorIds }: SearchTerm): SQL | undefined {
+  return or(
+    hasSearchSubstring(` ${word}`),
+    amount === null ? undefined : eq(expenses.amount, amount),
+    categoryIds.length === 0 ? undefined : inArray(expenses.categoryId, categoryIds),
+    vendorIds.length === 0 ? undefined : inArray(expenses.vendorId, vendorIds),
+  );
+}
+
+export function buildFilterCondition(filter: ResolvedExpenseFilter): SQL | undefined {
+  return and(
+    eq(expenses.currencyCode, filter.currencyCode),
+    isInRange(expenses.date, filter.range),
+    filter.categoryId === null ? undefined : eq(expenses.categoryId, filter.categoryId),
+    filter.vendorId === null ? undefined : eq(expenses.vendorId, filter.vendorId),
+    ...filter.searchTerms.map(buildTermCondition),
+  );
+}
