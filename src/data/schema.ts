@@ -112,7 +112,15 @@ export const expenses = sqliteTable(
     ...timestamps,
   },
   (table) => [
-    index('expenses_by_date').on(table.currencyCode, table.date, table.sequenceNumber, table.amount, table.searchText),
+    index('expenses_by_date').on(
+      table.currencyCode,
+      table.date,
+      table.sequenceNumber,
+      table.amount,
+      table.searchText,
+      table.categoryId,
+      table.vendorId,
+    ),
     index('expenses_by_category').on(
       table.categoryId,
       table.currencyCode,

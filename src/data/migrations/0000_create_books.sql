@@ -86,7 +86,7 @@ CREATE TABLE `expenses` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `expenses_id_unique` ON `expenses` (`id`);--> statement-breakpoint
-CREATE INDEX `expenses_by_date` ON `expenses` (`currency_code`,`date`,`sequence_number`,`amount`,`search_text`);--> statement-breakpoint
+CREATE INDEX `expenses_by_date` ON `expenses` (`currency_code`,`date`,`sequence_number`,`amount`,`search_text`,`category_id`,`vendor_id`);--> statement-breakpoint
 CREATE INDEX `expenses_by_category` ON `expenses` (`category_id`,`currency_code`,`date`,`sequence_number`,`amount`);--> statement-breakpoint
 CREATE INDEX `expenses_by_vendor` ON `expenses` (`vendor_id`,`currency_code`,`date`,`sequence_number`,`amount`);--> statement-breakpoint
 CREATE TABLE `receipt_photos` (
