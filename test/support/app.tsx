@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { toast } from 'sonner-native';
 
@@ -21,7 +21,7 @@ export async function flushUpdates() {
 
 /** Starts the app as a new process would. Calling it again with the same `services` is a restart. */
 export async function launchApp(services: Services, initialUrl = '/') {
-  cleanup();
+  await cleanupAsync();
   toast.dismiss();
   jest.requireMock('zustand').resetStores();
   const result = renderRouter('./app', {

@@ -59,7 +59,7 @@ export function getRelativeDayName(date: IsoDate, { today, t }: DateLabelContext
 export function formatDayHeading(date: IsoDate, context: DateLabelContext): string {
   return (
     getRelativeDayName(date, context) ??
-    formatDate(date, context.language, { showWeekday: true, showYear: isInCurrentYear(date, context) })
+    formatDate(date, context.language, { showWeekday: true, showYear: !isInCurrentYear(date, context) })
   );
 }
 
