@@ -21,7 +21,7 @@ export const currencyInputSchema = z.object({
 
 export type CurrencyInput = z.infer<typeof currencyInputSchema>;
 
-async function selectCurrency(orm: Orm, code: string): Promise<Currency> {
+export async function selectCurrency(orm: Orm, code: string): Promise<Currency> {
   return requireRow(await orm.select().from(currencies).where(eq(currencies.code, code)), `currencyCode=${code}`);
 }
 
