@@ -41,6 +41,10 @@ function selectAccountsWithBalance(orm: Orm, condition?: SQL): Promise<AccountWi
     .orderBy(getInsertionOrder(accounts));
 }
 
+export async function selectAccountWithBalance(orm: Orm, accountId: string): Promise<AccountWithBalance> {
+  return requireRow(await selectAccountsWithBalance(orm, eq(accounts.id, accountId)), `accountId=${accountId}`);
+}
+
 export async function selectAccount(orm: Orm, accountId: string): Promise<Account> {
   return requireRow(await orm.select().from(accounts).where(eq(accounts.id, accountId)), `accountId=${accountId}`);
 }
@@ -57,9 +61,8 @@ export function listAccounts(database: Database): Promise<AccountWithBalance[]> 
   return database.read((orm) => selectAccountsWithBalance(orm));
 }
 
-export async function getAccount(database: Database, accountId: string): Promise<AccountWithBalance> {
-  const rows = await database.read((orm) => selectAccountsWithBalance(orm, eq(accounts.id, accountId)));
-  return requireRow(rows, `accountId=${accountId}`);
+export function getAccount(database: Database, accountId: string): Promise<AccountWithBalance> {
+  return database.read((orm) => selectAccountWithBalance(orm, accountId));
 }
 
 export function createAccount(database: Database, input: AccountInput): Promise<string> {

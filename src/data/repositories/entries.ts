@@ -1,5 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, min } from 'drizzle-orm';
 import * as z from 'zod/mini';
+
+import type { IsoDate } from '@/src/shared/lib/isoDate';
 
 import type { Database, Orm, Transaction } from '../database';
 import { acceptTypedText, noteField } from '../fields';
@@ -65,6 +67,17 @@ async function selectPlainEntry(orm: Orm, entryId: string): Promise<Entry> {
 /** Returns an entry that belongs to no expense or transfer. */
 export function getPlainEntry(database: Database, entryId: string): Promise<Entry> {
   return database.read((orm) => selectPlainEntry(orm, entryId));
+}
+
+/** Returns null for an account without entries. */
+export async function findFirstEntryDate(database: Database, accountId: string): Promise<IsoDate | null> {
+  const [row] = await database.read((orm) =>
+    orm
+      .select({ date: min(entries.date) })
+      .from(entries)
+      .where(eq(entries.accountId, accountId)),
+  );
+  return row?.date ?? null;
 }
 
 export function createEntry(database: Database, input: EntryInput): Promise<string> {
