@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { EntryFormScreen } from '@/src/features/accounts/components/EntryFormScreen';
 
 export default function EntryFormRoute(): ReactNode {
-  const { accountId, entryId, kind } = useLocalSearchParams<{ accountId: string; entryId?: string; kind?: string }>();
+  const {
+    accountId = '',
+    entryId,
+    kind,
+  } = useLocalSearchParams<{ accountId?: string; entryId?: string; kind?: string }>();
   return (
     <EntryFormScreen accountId={accountId} entryId={entryId} initialKind={kind === 'withdrawal' ? kind : 'deposit'} />
   );

@@ -12,8 +12,14 @@ export const entries = {
   },
   balanceAfter: 'Balance after:',
   negativeWarning: 'This takes the balance below zero. You can still save it.',
+  namedNegativeWarning: 'This takes {{name, isolate}} below zero. You can still save it.',
   openingDateNotice:
     '{{name, isolate}} was opened on {{openingDate}}. Saving moves its opening date back, and its balance becomes {{balance}}.',
+  empty: {
+    title: 'No entries yet',
+    message: 'Deposits and withdrawals appear here, each with the balance after it.',
+    action: 'Add the first entry',
+  },
   delete: {
     action: 'Delete entry',
     title: 'Delete this entry?',

@@ -14,8 +14,14 @@ export const entries: typeof english = {
   },
   balanceAfter: 'بیلانس بعدی:',
   negativeWarning: 'با این معامله بیلانس منفی می‌شود. باز هم می‌توانید ثبت کنید.',
+  namedNegativeWarning: 'با این معامله بیلانس {{name, isolate}} منفی می‌شود. باز هم می‌توانید ثبت کنید.',
   openingDateNotice:
     '{{name, isolate}} در {{openingDate}} افتتاح شده است. با ثبت، تاریخ افتتاح به عقب می‌رود و بیلانس آن {{balance}} می‌شود.',
+  empty: {
+    title: 'هنوز معامله‌ای نیست',
+    message: 'هر دریافت و برداشت با بیلانس بعد از آن اینجا دیده می‌شود.',
+    action: 'افزودن اولین معامله',
+  },
   delete: {
     action: 'حذف معامله',
     title: 'این معامله حذف شود؟',

@@ -12,20 +12,26 @@ interface BalanceNoticesProps {
   account: AccountWithBalance;
   /** The account's balance if the form were saved now. */
   resultingBalance: number;
-  date: IsoDate;
+  /** The date of the entry that saving writes to the account, or null if it writes none. */
+  date: IsoDate | null;
+  /** Names the account in the negative-balance warning, for a form that changes several accounts. */
+  showAccountName?: boolean;
 }
 
 /** Says what saving an entry, a transfer or a paid expense does to `account`. */
-export function BalanceNotices({ account, resultingBalance, date }: BalanceNoticesProps): ReactNode {
+export function BalanceNotices({ account, resultingBalance, date, showAccountName }: BalanceNoticesProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatMoney } = useMoneyFormatter();
+  const negativeWarning = showAccountName
+    ? t('entries.namedNegativeWarning', { name: account.name })
+    : t('entries.negativeWarning');
   return (
     <>
       {resultingBalance < 0 && resultingBalance < account.balance && (
-        <Notice kind="warning" message={t('entries.negativeWarning')} />
+        <Notice kind="warning" message={negativeWarning} />
       )}
-      {date < account.openingDate && (
+      {date !== null && date < account.openingDate && (
         <Notice
           kind="info"
           message={t('entries.openingDateNotice', {

@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { AccountWithBalance } from '@/src/data/repositories/accounts';
+import { OptionSheet } from '@/src/shared/forms/OptionSheet';
+import { AppText } from '@/src/shared/ui/AppText';
+import { Icon } from '@/src/shared/ui/Icon';
+import { Touchable } from '@/src/shared/ui/Touchable';
+import { sizes, spacing } from '@/src/theme/tokens';
+
+import { useAccountOptions } from '../hooks/useAccountOptions';
+import { getAccountById } from '../lib/transferSides';
+import { AccountTile } from './AccountTile';
+
+/** Below this width, which grows with the system text size, the amount beside the picker moves to its own line. */
+const MIN_WIDTH = 136;
+
+interface TransferAccountPickerProps {
+  label: string;
+  account: AccountWithBalance;
+  accounts: AccountWithBalance[];
+  onSelect(account: AccountWithBalance): void;
+}
+
+export function TransferAccountPicker({ label, account, accounts, onSelect }: TransferAccountPickerProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const options = useAccountOptions(accounts);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Touchable style={[styles.picker, { flexBasis: MIN_WIDTH * fontScale }]} onPress={() => setIsSheetOpen(true)}>
+        <AccountTile type={account.type} />
+        <View style={styles.text}>
+          <AppText variant="caption" color="secondaryText">
+            {label}
+          </AppText>
+          <View style={styles.nameRow}>
+            <AppText variant="bodyBold" numberOfLines={2} style={styles.text}>
+              {account.name}
+            </AppText>
+            <Icon name="chevron-down" size={18} />
+          </View>
+        </View>
+      </Touchable>
+      <OptionSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={label}
+        options={options}
+        value={account.id}
+        onSelect={(accountId) => onSelect(getAccountById(accounts, accountId))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  text: { flexShrink: 1 },
+});

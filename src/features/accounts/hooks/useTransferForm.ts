@@ -1,0 +1,134 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+
+import { type AccountWithBalance, listAccounts } from '@/src/data/repositories/accounts';
+import {
+  createTransfer,
+  deleteTransfer,
+  getTransfer,
+  type Transfer,
+  type TransferInput,
+  transferInputSchema,
+  updateTransfer,
+} from '@/src/data/repositories/transfers';
+import { useSnapshotQuery } from '@/src/providers/queries';
+import { useToday } from '@/src/providers/TodayProvider';
+import { confirmDeletion } from '@/src/shared/feedback/confirmation';
+import { createAmountTextField } from '@/src/shared/forms/amountTextField';
+import { type FormActions, useFormActions } from '@/src/shared/forms/useFormActions';
+import { useMoneyFormatter } from '@/src/shared/hooks/useMoneyFormatter';
+import { sumAmounts } from '@/src/shared/lib/money';
+
+import {
+  findDefaultSides,
+  getSavedSides,
+  getTransferEffect,
+  isExchange,
+  type TransferSides,
+} from '../lib/transferSides';
+
+export interface TransferFormSource {
+  /** Null for a new transfer. */
+  transfer: Transfer | null;
+  /** The active accounts, and the archived ones that `transfer` already uses. */
+  accounts: AccountWithBalance[];
+  initialSides: TransferSides;
+}
+
+type TransferFormValues = TransferSides & Pick<TransferInput, 'date' | 'note'>;
+
+export interface TransferFormState {
+  form: UseFormReturn<TransferFormValues, unknown, TransferInput>;
+  actions: FormActions;
+  updateSides(getNextSides: (sides: TransferSides) => TransferSides): void;
+  saveTransfer(): void;
+  removeTransfer(savedTransfer: Transfer): void;
+}
+
+const SIDE_FIELD_NAMES = ['sourceAccount', 'destinationAccount', 'sourceAmount', 'destinationAmount'] as const;
+
+/** Each amount is parsed in its account's currency, so the schema depends on the selected `sides`. */
+function createFormSchema(sides: TransferSides): z.ZodMiniType<TransferInput, TransferFormValues> {
+  const unusedAmountField = z.pipe(
+    z.string(),
+    z.transform(() => null),
+  );
+  return z.pipe(
+    z.extend(z.pick(transferInputSchema, { date: true, note: true }), {
+      sourceAccount: z.custom<AccountWithBalance>(),
+      destinationAccount: z.custom<AccountWithBalance>(),
+      sourceAmount: createAmountTextField(sides.sourceAccount.currency),
+      destinationAmount: isExchange(sides)
+        ? createAmountTextField(sides.destinationAccount.currency)
+        : unusedAmountField,
+    }),
+    z.transform(({ sourceAccount, destinationAccount, destinationAmount, ...input }) => ({
+      ...input,
+      sourceAccountId: sourceAccount.id,
+      destinationAccountId: destinationAccount.id,
+      destinationAmount: destinationAmount ?? input.sourceAmount,
+    })),
+  );
+}
+
+/** The query's data is null while there are fewer than two accounts to transfer between. */
+export function useTransferFormSource(
+  transferId: string | undefined,
+  sourceAccountId: string | undefined,
+): UseQueryResult<TransferFormSource | null> {
+  return useSnapshotQuery(async (database) => {
+    const transfer = transferId === undefined ? null : await getTransfer(database, transferId);
+    const accounts = (await listAccounts(database)).filter(
+      ({ id, archived }) => !archived || id === transfer?.sourceAccountId || id === transfer?.destinationAccountId,
+    );
+    const initialSides = transfer ? getSavedSides(accounts, transfer) : findDefaultSides(accounts, sourceAccountId);
+    return initialSides && { transfer, accounts, initialSides };
+  });
+}
+
+export function useTransferForm({ transfer, initialSides }: TransferFormSource): TransferFormState {
+  const { t } = useTranslation();
+  const { formatMoney } = useMoneyFormatter();
+  const today = useToday();
+  const actions = useFormActions();
+  const form = useForm<TransferFormValues, unknown, TransferInput>({
+    resolver: (values, context, options) => zodResolver(createFormSchema(values))(values, context, options),
+    defaultValues: { ...initialSides, date: transfer?.date ?? today, note: transfer?.note ?? '' },
+  });
+
+  const updateSides: TransferFormState['updateSides'] = (getNextSides) => {
+    const sides = getNextSides(form.getValues());
+    for (const name of SIDE_FIELD_NAMES) form.setValue(name, sides[name], { shouldDirty: true });
+    form.clearErrors(SIDE_FIELD_NAMES);
+  };
+
+  const saveTransfer = form.handleSubmit((input) =>
+    actions.writeAndClose(
+      (database) => (transfer ? updateTransfer(database, transfer.id, input) : createTransfer(database, input)),
+      t('transfers.saved'),
+    ),
+  );
+
+  async function removeTransfer(savedTransfer: Transfer): Promise<void> {
+    const { sourceAccount, destinationAccount } = initialSides;
+    const formatBalanceWithoutTransfer = ({ id, balance, currency }: AccountWithBalance): string =>
+      formatMoney(sumAmounts([balance, -getTransferEffect(savedTransfer, id)]), currency);
+    const isConfirmed = await confirmDeletion({
+      title: t('transfers.delete.title'),
+      message: t('transfers.delete.message', {
+        sourceName: sourceAccount.name,
+        sourceBalance: formatBalanceWithoutTransfer(sourceAccount),
+        destinationName: destinationAccount.name,
+        destinationBalance: formatBalanceWithoutTransfer(destinationAccount),
+      }),
+      confirmLabel: t('transfers.delete.action'),
+    });
+    if (!isConfirmed) return;
+    await actions.writeAndClose((database) => deleteTransfer(database, savedTransfer.id), t('transfers.delete.done'));
+  }
+
+  return { form, actions, updateSides, saveTransfer, removeTransfer };
+}

@@ -1,0 +1,81 @@
+import type { AccountWithBalance } from '@/src/data/repositories/accounts';
+import type { Transfer, TransferInput } from '@/src/data/repositories/transfers';
+import { convertToDecimalText } from '@/src/shared/lib/money';
+
+export type TransferSide = 'source' | 'destination';
+
+/** The two different accounts of a transfer form, and their amounts as typed. */
+export interface TransferSides {
+  sourceAccount: AccountWithBalance;
+  destinationAccount: AccountWithBalance;
+  sourceAmount: string;
+  /** Used only between currencies. In one currency, `sourceAmount` applies to both sides. */
+  destinationAmount: string;
+}
+
+export function isExchange({
+  sourceAccount,
+  destinationAccount,
+}: Pick<TransferSides, 'sourceAccount' | 'destinationAccount'>): boolean {
+  return sourceAccount.currencyCode !== destinationAccount.currencyCode;
+}
+
+/** Returns the sides of a new transfer, preferring one currency, or null for fewer than two `accounts`. */
+export function findDefaultSides(
+  accounts: AccountWithBalance[],
+  sourceAccountId: string | undefined,
+): TransferSides | null {
+  const sourceAccount = accounts.find(({ id }) => id === sourceAccountId) ?? accounts[0];
+  const otherAccounts = accounts.filter((account) => account !== sourceAccount);
+  const destinationAccount =
+    otherAccounts.find(({ currencyCode }) => currencyCode === sourceAccount?.currencyCode) ?? otherAccounts[0];
+  if (!sourceAccount || !destinationAccount) return null;
+  return { sourceAccount, destinationAccount, sourceAmount: '', destinationAmount: '' };
+}
+
+export function getAccountById(accounts: AccountWithBalance[], accountId: string): AccountWithBalance {
+  const account = accounts.find(({ id }) => id === accountId);
+  if (!account) throw new RangeError(`accounts must contain accountId=${accountId}`);
+  return account;
+}
+
+export function getSavedSides(accounts: AccountWithBalance[], transfer: Transfer): TransferSides {
+  const sourceAccount = getAccountById(accounts, transfer.sourceAccountId);
+  const destinationAccount = getAccountById(accounts, transfer.destinationAccountId);
+  return {
+    sourceAccount,
+    destinationAccount,
+    sourceAmount: convertToDecimalText(transfer.sourceAmount, sourceAccount.currency.decimals),
+    destinationAmount: isExchange({ sourceAccount, destinationAccount })
+      ? convertToDecimalText(transfer.destinationAmount, destinationAccount.currency.decimals)
+      : '',
+  };
+}
+
+/** Reverses the direction. Between currencies, each amount moves with its account. */
+export function swapSides(sides: TransferSides): TransferSides {
+  const { sourceAccount, destinationAccount, sourceAmount, destinationAmount } = sides;
+  const swappedAccounts = { sourceAccount: destinationAccount, destinationAccount: sourceAccount };
+  return isExchange(sides)
+    ? { ...swappedAccounts, sourceAmount: destinationAmount, destinationAmount: sourceAmount }
+    : { ...swappedAccounts, sourceAmount, destinationAmount };
+}
+
+/**
+ * Puts `account` on `side`. If the other side held it, that side takes the replaced account.
+ * The destination amount is cleared when either currency changes, since it belonged to the previous pair.
+ */
+export function replaceAccount(sides: TransferSides, side: TransferSide, account: AccountWithBalance): TransferSides {
+  const otherSide = side === 'source' ? 'destination' : 'source';
+  const nextSides = { ...sides };
+  nextSides[`${side}Account`] = account;
+  if (sides[`${otherSide}Account`].id === account.id) nextSides[`${otherSide}Account`] = sides[`${side}Account`];
+  if (sides[`${side}Account`].currencyCode !== account.currencyCode) nextSides.destinationAmount = '';
+  return nextSides;
+}
+
+/** Returns the effect of `transfer` on the balance of one account. */
+export function getTransferEffect(transfer: Omit<TransferInput, 'date' | 'note'>, accountId: string): number {
+  if (accountId === transfer.sourceAccountId) return -transfer.sourceAmount;
+  return accountId === transfer.destinationAccountId ? transfer.destinationAmount : 0;
+}
