@@ -1,5 +1,73 @@
-import { printAsync } from 'expo-print';
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { AppState, Platform } from 'react-native';
 
-import type { Printer } from '../printer';
+import { FONT_ASSETS } from '@/src/theme/fontAssets';
+import { fontFamilies } from '@/src/theme/typography';
 
-export const expoPrinter: Printer = { printHtml: (html) => printAsync({ html }) };
+import { PAPER, type Printer } from '../printer';
+import { expoFileStore } from './fileStore';
+
+const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
+const ANDROID_DIALOG_TIMEOUT_MS = 5000;
+
+async function readAssetAsBase64(assetId: number): Promise<string> {
+  // In an Android release build `uri` is a resource name. `downloadAsync` copies that resource to a cache file.
+  const { localUri } = await Asset.fromModule(assetId).downloadAsync();
+  if (localUri === null) throw new Error(`asset must have a localUri, received null for assetId=${assetId}`);
+  return new File(localUri).base64();
+}
+
+/** Resolves when the app returns to the foreground, or if it is still there after `timeoutMs`. */
+function waitForForegroundReturn(timeoutMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', resolveIfActive);
+    const timeout = setTimeout(() => resolveIfActive(AppState.currentState), timeoutMs);
+
+    function resolveIfActive(state: string): void {
+      if (state !== 'active') return;
+      subscription.remove();
+      clearTimeout(timeout);
+      resolve();
+    }
+  });
+}
+
+function isCancellation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === IOS_CANCELLATION_CODE;
+}
+
+export const expoPrinter: Printer = {
+  loadSetup: async () => ({
+    fonts: {
+      medium: await readAssetAsBase64(FONT_ASSETS[fontFamilies.medium]),
+      bold: await readAssetAsBase64(FONT_ASSETS[fontFamilies.bold]),
+    },
+    // Android ignores the `margins` option and reads `@page`.
+    cssPageMargin: Platform.OS === 'ios' ? 0 : PAPER.margin,
+  }),
+
+  async createPdf(html, fileName) {
+    const { width, height, margin } = PAPER;
+    const { uri } = await printToFileAsync({
+      html,
+      width,
+      height,
+      margins: { top: margin, right: margin, bottom: margin, left: margin },
+      // Android's WebView otherwise follows the system text size, and the rows would overflow their pages.
+      textZoom: 100,
+    });
+    await new File(uri).move(new File(expoFileStore.temporary.getUri(fileName)), { overwrite: true });
+  },
+
+  async printPdf(fileName) {
+    try {
+      await printAsync({ uri: expoFileStore.temporary.getUri(fileName) });
+    } catch (error) {
+      if (!isCancellation(error)) throw error;
+    }
+    // Android resolves before its dialog covers the app. Returning now would let that pause lock the app.
+    if (Platform.OS === 'android') await waitForForegroundReturn(ANDROID_DIALOG_TIMEOUT_MS);
+  },
+};
