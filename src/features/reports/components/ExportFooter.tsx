@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ScreenFooter } from '@/src/shared/layout/ScreenFooter';
+import { AppText } from '@/src/shared/ui/AppText';
+import { Button } from '@/src/shared/ui/Button';
+import { sizes, spacing } from '@/src/theme/tokens';
+import { useColors } from '@/src/theme/useColors';
+
+import { type BuildDocument, usePdfExport } from '../hooks/usePdfExport';
+
+/** Print and Share. They give way to the progress while a PDF is being made. */
+export function ExportFooter({ buildDocument }: { buildDocument: BuildDocument }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { isRendering, exportPdf } = usePdfExport(buildDocument);
+
+  return (
+    <ScreenFooter>
+      {isRendering ? (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('reports.export.inProgress')}
+          aria-live="polite"
+          style={styles.row}
+        >
+          <ActivityIndicator aria-hidden color={colors.primary} />
+          <AppText variant="bodyBold">{t('reports.export.inProgress')}</AppText>
+        </View>
+      ) : (
+        <View style={styles.row}>
+          <Button
+            label={t('reports.export.print')}
+            icon="printer-outline"
+            variant="secondary"
+            style={styles.printButton}
+            onPress={() => void exportPdf('print')}
+          />
+          <Button
+            label={t('reports.export.share')}
+            icon="tray-arrow-up"
+            style={styles.shareButton}
+            onPress={() => void exportPdf('share')}
+          />
+        </View>
+      )}
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  printButton: { flexGrow: 1, flexShrink: 1 },
+  shareButton: { flexGrow: 3, flexShrink: 1 },
+});

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Report } from '@/src/data/repositories/report';
+import { VendorAvatar } from '@/src/features/vendors/components/VendorAvatar';
+import { getCategoryName } from '@/src/shared/lib/recordNames';
+import { Button } from '@/src/shared/ui/Button';
+import { Card } from '@/src/shared/ui/Card';
+import { IconTile } from '@/src/shared/ui/IconTile';
+import { Money } from '@/src/shared/ui/Money';
+import { ShareRow } from '@/src/shared/ui/ShareRow';
+import { useLanguage } from '@/src/stores/language';
+import { CATEGORY_COLORS } from '@/src/theme/categoryColors';
+import { spacing } from '@/src/theme/tokens';
+
+import { AmountRow } from './AmountRow';
+
+/** A shop can have hundreds of vendors, each with a photo to decode. */
+const INITIAL_VENDOR_COUNT = 20;
+
+function openJournal({ currency, range }: Report, filter: { categoryId: string } | { vendorId: string }): void {
+  router.navigate({
+    pathname: '/journal/[currencyCode]',
+    params: { currencyCode: currency.code, ...range, ...filter },
+  });
+}
+
+export function CategoryShares({ report }: { report: Report }): ReactNode {
+  const language = useLanguage();
+  const { spending, currency } = report;
+  return (
+    <Card style={styles.card}>
+      {spending.categories.map(({ category, total }) => (
+        <ShareRow
+          key={category.id}
+          name={getCategoryName(category, language)}
+          leading={<IconTile icon={category.icon} hexColor={category.color} />}
+          amount={total}
+          total={spending.total}
+          currency={currency}
+          hexColor={category.color}
+          onPress={() => openJournal(report, { categoryId: category.id })}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function VendorShares({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { vendors, spendingWithoutVendor, spending, currency } = report;
+  const visibleVendors = isExpanded ? vendors : vendors.slice(0, INITIAL_VENDOR_COUNT);
+  return (
+    <Card style={styles.card}>
+      {visibleVendors.map(({ vendor, total }) => (
+        <ShareRow
+          key={vendor.id}
+          name={vendor.name}
+          leading={<VendorAvatar vendor={vendor} />}
+          amount={total}
+          total={spending.total}
+          currency={currency}
+          hexColor={CATEGORY_COLORS.green}
+          onPress={() => openJournal(report, { vendorId: vendor.id })}
+        />
+      ))}
+      {visibleVendors.length < vendors.length && (
+        <Button
+          label={t('reports.summary.showAllVendors', { count: vendors.length })}
+          variant="plain"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {spendingWithoutVendor && (
+        <View style={styles.remainder}>
+          <AmountRow label={t('reports.summary.withoutVendor')}>
+            <Money amount={spendingWithoutVendor.total} currency={currency} showUnit={false} />
+          </AmountRow>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  remainder: { paddingVertical: spacing.sm },
+});

@@ -1,0 +1,85 @@
+import type { Statement, StatementRow } from '@/src/data/repositories/statement';
+import { getEntryDescription } from '@/src/features/accounts/lib/entryDescription';
+import { isolateText, joinCaptionParts } from '@/src/shared/lib/direction';
+import { formatAmount } from '@/src/shared/lib/money';
+import { getCategoryName } from '@/src/shared/lib/recordNames';
+
+import { buildFileName } from './fileName';
+import { formatPartLabel, formatPartRows, getPartPosition } from './parts';
+import type { DocumentContext, PdfDocument, TableRow } from './pdf/pdfDocument';
+import { formatAccountCaption, getBalanceLabels, getOpeningNote } from './statementText';
+
+/** Describes an entry in one phrase: `Cooking oil (Stock)`, `Transfer to Bank (for rent)` or `Daily sales`. */
+function describeEntry(row: StatementRow, context: DocumentContext): string {
+  const { language } = context;
+  const { title } = getEntryDescription(row, context);
+  const note = isolateText(row.note, language);
+  if (row.otherAccountName !== null) return note ? `${title} (${note})` : title;
+  if (row.category !== null && note)
+    return `${note} (${isolateText(getCategoryName(row.category, language), language)})`;
+  return isolateText(title, language);
+}
+
+function buildEntryRow(row: StatementRow, context: DocumentContext): TableRow {
+  const amounts = row.kind === 'deposit' ? [row.amount, ''] : ['', row.amount];
+  return { cells: [row.date, describeEntry(row, context), ...amounts, row.balance] };
+}
+
+/** Says what all the parts add up to. */
+function describeWholePeriod(statement: Statement, { language, t }: DocumentContext): string {
+  const formatFigure = (amount: number): string => formatAmount(amount, statement.currency.decimals, language);
+  return t('reports.statement.wholePeriod', {
+    openingBalance: formatFigure(statement.openingBalance),
+    deposits: formatFigure(statement.deposits),
+    withdrawals: formatFigure(statement.withdrawals),
+    closingBalance: formatFigure(statement.closingBalance),
+  });
+}
+
+/** Returns the PDF of the part that `statement` holds. */
+export function buildStatementDocument(statement: Statement, context: DocumentContext): PdfDocument {
+  const { account, currency, range, entryCount, part } = statement;
+  const { language, t } = context;
+  const position = getPartPosition(part.offset, entryCount);
+  const partLabel = formatPartLabel(position, t);
+  const labels = getBalanceLabels(position, context);
+  const openingNote = getOpeningNote(statement, context);
+  const notes = openingNote ? [openingNote] : [];
+  if (partLabel) notes.push(describeWholePeriod(statement, context), formatPartRows(position, t));
+  const entryRows: TableRow[] =
+    part.rows.length > 0
+      ? part.rows.map((row) => buildEntryRow(row, context))
+      : [{ cells: ['', t('reports.statement.noEntries')] }];
+
+  return {
+    fileName: buildFileName({ label: t('reports.statement.title'), subject: account.name, range, partLabel }, context),
+    overline: joinCaptionParts([t('reports.statement.documentTitle'), partLabel], language),
+    title: account.name,
+    subtitle: formatAccountCaption(statement, context),
+    range,
+    currency,
+    keyFigures: [
+      { label: labels.opening, value: part.openingBalance },
+      { label: t('reports.figures.deposits'), value: part.deposits },
+      { label: t('reports.figures.withdrawals'), value: part.withdrawals },
+      { label: labels.closing, value: part.closingBalance },
+    ],
+    notes,
+    tables: [
+      {
+        columns: [
+          { heading: t('common.date'), type: 'date' },
+          { heading: t('reports.columns.description'), type: 'text' },
+          { heading: t('entries.kinds.deposit'), type: 'figure' },
+          { heading: t('entries.kinds.withdrawal'), type: 'figure' },
+          { heading: t('reports.columns.balance'), type: 'figure' },
+        ],
+        rows: [
+          { variant: 'muted', cells: ['', labels.opening, '', '', part.openingBalance] },
+          ...entryRows,
+          { variant: 'total', cells: ['', labels.closing, part.deposits, part.withdrawals, part.closingBalance] },
+        ],
+      },
+    ],
+  };
+}
