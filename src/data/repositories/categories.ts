@@ -57,8 +57,12 @@ export function createCategory(database: Database, input: CategoryInput): Promis
   return writeBooks(database, (transaction) => insertCategory(transaction, input));
 }
 
+/** Returns the id of the built-in category, which is created unless it exists. A repeated tap adds no duplicate. */
 export function createPresetCategory(database: Database, presetKey: CategoryPresetKey): Promise<string> {
-  return writeBooks(database, (transaction) => insertPresetCategory(transaction, presetKey));
+  return writeBooks(database, async (transaction) => {
+    const [existing] = await transaction.orm.select().from(categories).where(eq(categories.presetKey, presetKey));
+    return existing?.id ?? insertPresetCategory(transaction, presetKey);
+  });
 }
 
 export function updateCategory(database: Database, categoryId: string, input: CategoryInput): Promise<void> {
