@@ -1,3 +1,25 @@
 export const currencies = {
   title: 'Currencies',
+  hint: 'Each currency has its own journal and its own totals. Amounts are never converted.',
+  add: 'Add currency',
+  newTitle: 'New currency',
+  editTitle: 'Edit currency',
+  saved: 'Currency saved',
+  presets: 'Common currencies',
+  freeEntry: 'Or enter any currency',
+  code: 'Code',
+  symbol: 'Symbol (optional)',
+  decimals: 'Decimal places',
+  decimalCount_one: '{{count, digits}} decimal place',
+  decimalCount_other: '{{count, digits}} decimal places',
+  example: 'For example {{figure}}',
+  inUse:
+    'An account or an expense uses this currency, so its code and decimal places are locked, and it cannot be deleted.',
+  onlyCurrency: 'This is your only currency, so it cannot be deleted.',
+  delete: {
+    action: 'Delete currency',
+    title: 'Delete {{name, isolate}}?',
+    message: 'No account or expense uses it. You can add it again at any time.',
+    done: 'Currency deleted',
+  },
 };

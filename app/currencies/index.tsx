@@ -1,0 +1,1 @@
+export { CurrenciesScreen as default } from '@/src/features/currencies/components/CurrenciesScreen';
