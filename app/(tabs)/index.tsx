@@ -1,1 +1,1 @@
-export { AccountsScreen as default } from '@/src/features/accounts/components/AccountsScreen';
+export { DashboardScreen as default } from '@/src/features/dashboard/components/DashboardScreen';

@@ -1,3 +1,36 @@
 export const dashboard = {
   title: 'Dashboard',
+  hideAmounts: 'Hide amounts',
+  showAmounts: 'Show amounts',
+  cashOnHand: 'Cash on hand',
+  subtotals: {
+    cash: 'Cash',
+    bank: 'Bank',
+    sarafi: 'Exchanger',
+  },
+  noAccountInCurrency: 'No active account in this currency',
+  addAccount: 'Add an account',
+  spentInMonth: 'Spent in {{month}}',
+  noSpendingInMonth: 'Nothing spent in {{month}}',
+  spentThisMonth: 'Spent this month',
+  showAll: 'Show all ({{count, digits}})',
+  showFewer: 'Show fewer',
+  seeAll: 'See all',
+  chart: {
+    title: 'Spending in the last six months',
+    bar: '{{month}}: {{total}}',
+    thousands: '{{figure}}k',
+    millions: '{{figure}}M',
+    billions: '{{figure}}B',
+  },
+  empty: {
+    title: 'Start your books',
+    message: 'Add a cash box, a bank account or an exchanger, and see what you have at a glance.',
+    action: 'Add your first account',
+  },
+  noExpenses: {
+    title: 'See where the money goes',
+    message: 'Record what you spend, and each month appears here by category.',
+    action: 'Add an expense',
+  },
 };

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Currency } from '@/src/data/records';
+import type { MonthSpending } from '@/src/data/repositories/spending';
+import { getMonthRange } from '@/src/shared/lib/calendar';
+import { getMonthName } from '@/src/shared/lib/dateNames';
+import { getCategoryName } from '@/src/shared/lib/recordNames';
+import { AppText } from '@/src/shared/ui/AppText';
+import { Button } from '@/src/shared/ui/Button';
+import { IconTile } from '@/src/shared/ui/IconTile';
+import { ShareRow } from '@/src/shared/ui/ShareRow';
+import { useLanguage } from '@/src/stores/language';
+import { spacing } from '@/src/theme/tokens';
+
+const COLLAPSED_ROW_COUNT = 6;
+
+/** The categories of the selected month, which are also the chart's legend. */
+export function MonthBreakdown({ currency, spending }: { currency: Currency; spending: MonthSpending }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { month, categories } = spending;
+  const visibleCategories = isExpanded ? categories : categories.slice(0, COLLAPSED_ROW_COUNT);
+
+  function openJournal(categoryId: string): void {
+    router.navigate({
+      pathname: '/journal/[currencyCode]',
+      params: { currencyCode: currency.code, ...getMonthRange(month), categoryId },
+    });
+  }
+
+  if (categories.length === 0) {
+    return (
+      <AppText color="secondaryText" align="center" style={styles.emptyMessage}>
+        {t('dashboard.noSpendingInMonth', { month: getMonthName(month, language) })}
+      </AppText>
+    );
+  }
+  return (
+    <View>
+      {visibleCategories.map(({ category, total }) => (
+        <ShareRow
+          key={category.id}
+          name={getCategoryName(category, language)}
+          leading={<IconTile icon={category.icon} hexColor={category.color} />}
+          amount={total}
+          total={spending.total}
+          currency={currency}
+          hexColor={category.color}
+          onPress={() => openJournal(category.id)}
+        />
+      ))}
+      {categories.length > COLLAPSED_ROW_COUNT && (
+        <Button
+          variant="plain"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={isExpanded ? t('dashboard.showFewer') : t('dashboard.showAll', { count: categories.length })}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ emptyMessage: { paddingVertical: spacing.md } });

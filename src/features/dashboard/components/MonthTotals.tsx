@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '@/src/shared/layout/SectionHeader';
+import { getMonthRange } from '@/src/shared/lib/calendar';
+import { AppText } from '@/src/shared/ui/AppText';
+import { Card } from '@/src/shared/ui/Card';
+import { Money } from '@/src/shared/ui/Money';
+import { Touchable } from '@/src/shared/ui/Touchable';
+import { spacing } from '@/src/theme/tokens';
+
+import type { SpendingHistory } from '../hooks/useDashboard';
+
+/** This month's spending in each currency. */
+export function MonthTotals({ histories }: { histories: SpendingHistory[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('dashboard.spentThisMonth')} />
+      <View role="group" aria-label={t('dashboard.spentThisMonth')} style={styles.grid}>
+        {histories.map(({ currency, thisMonth }) => (
+          <Touchable
+            key={currency.code}
+            style={styles.cell}
+            onPress={() =>
+              router.navigate({
+                pathname: '/journal/[currencyCode]',
+                params: { currencyCode: currency.code, ...getMonthRange(thisMonth.month) },
+              })
+            }
+          >
+            <Card>
+              <Money amount={thisMonth.total} currency={currency} variant="heading" />
+              <AppText variant="caption" color="secondaryText">
+                {t('common.expenseCount', { count: thisMonth.expenseCount })}
+              </AppText>
+            </Card>
+          </Touchable>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
+  // Two cells share a row, unless a long amount needs all of it.
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: spacing.md / 2 },
+});
