@@ -27,7 +27,7 @@ export async function createBrowserServices(): Promise<Services> {
     links: browserLinks,
     locale: browserLocale,
     photoPicker: browserPhotoPicker,
-    printer: createBrowserPrinter(files),
+    printer: createBrowserPrinter(),
     sharing: createBrowserSharing(files),
     sqlDriver: await createBrowserSqlDriver(),
   };

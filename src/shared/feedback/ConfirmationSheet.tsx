@@ -18,7 +18,7 @@ export function ConfirmationSheet(): ReactNode {
   const { request, resolve } = useConfirmationStore();
   if (!request) return null;
 
-  const { icon, title, message, confirmLabel, alternativeLabel, cancelLabel, isDestructive } = request;
+  const { icon, title, message, details, confirmLabel, alternativeLabel, cancelLabel, isDestructive } = request;
   return (
     <Sheet isOpen={resolve !== null} onClose={() => answerConfirmation('cancel')}>
       <View style={styles.summary}>
@@ -32,6 +32,7 @@ export function ConfirmationSheet(): ReactNode {
           {message}
         </AppText>
       </View>
+      {details}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}

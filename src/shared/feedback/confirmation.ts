@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
 import type { IconName } from '../ui/Icon';
@@ -8,6 +9,8 @@ export interface ConfirmationRequest {
   icon: IconName;
   title: string;
   message: string;
+  /** Shown between the message and the buttons. */
+  details?: ReactNode;
   /** Names the action: "Delete account", never "OK". */
   confirmLabel: string;
   alternativeLabel?: string;

@@ -8,10 +8,11 @@ import { sizes } from '@/src/theme/tokens';
 
 import { getAmountDisplay } from '../lib/amountEditing';
 import { parseAmount } from '../lib/amountParser';
+import { prefixSign } from '../lib/money';
 import { getAmountFormat, getCurrencyUnit } from '../lib/recordNames';
 import { AppText } from '../ui/AppText';
 import { MainFigure } from '../ui/MainFigure';
-import { getAmountErrorCode } from './amountTextField';
+import { findTypedAmount, getAmountErrorCode } from './amountTextField';
 import type { FieldBinding } from './fieldBinding';
 import { FieldMessage } from './FieldMessage';
 
@@ -21,6 +22,8 @@ interface AmountFieldProps {
   currency: Currency;
   /** A smaller figure at the end edge, for a form with more than one main field. */
   isCompact?: boolean;
+  /** Shows the figure as a negative balance. The text holds the magnitude. */
+  isNegative?: boolean;
   autoFocus?: boolean;
   onFocus?(): void;
 }
@@ -41,6 +44,7 @@ export function AmountField<Values extends FieldValues, Output>({
   label,
   currency,
   isCompact = false,
+  isNegative = false,
   autoFocus,
   onFocus,
 }: AmountFieldProps & FieldBinding<Values, Output>): ReactNode {
@@ -50,16 +54,18 @@ export function AmountField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   const { figure, expression } = getAmountDisplay(value, getAmountFormat(currency), language);
+  const showMinusSign = isNegative && findTypedAmount(value, currency) !== null;
+  const unsignedColor = value === '' ? 'secondaryText' : 'text';
 
   return (
     <View style={isCompact ? styles.compactField : styles.field}>
       <View style={styles.figure}>
         <View aria-hidden={expression === null}>
           <MainFigure
-            figure={figure}
+            figure={showMinusSign ? prefixSign('−', figure, language) : figure}
             unit={getCurrencyUnit(currency, language)}
             variant={isCompact ? 'title' : 'formAmount'}
-            color={value === '' ? 'secondaryText' : 'text'}
+            color={showMinusSign ? 'negative' : unsignedColor}
             justify={isCompact ? 'flex-end' : 'center'}
           />
         </View>

@@ -33,6 +33,11 @@ export function convertToDecimalText(amount: number, decimals: number, showZeroF
   return hasFraction ? `${whole}.${digits.slice(-decimals)}` : whole;
 }
 
+/** Puts `sign` on the left of `figure` in both languages. */
+export function prefixSign(sign: '+' | '−', figure: string, language: Language): string {
+  return (language === 'fa' ? LEFT_TO_RIGHT_MARK : '') + sign + figure;
+}
+
 /** Formats `amount`, in minor units, without its currency unit. */
 export function formatAmount(
   amount: number,
@@ -42,5 +47,5 @@ export function formatAmount(
 ): string {
   const magnitude = formatDecimal(convertToDecimalText(amount, decimals, showZeroFraction), language);
   if (amount === 0 || (amount > 0 && !showPlusSign)) return magnitude;
-  return (language === 'fa' ? LEFT_TO_RIGHT_MARK : '') + (amount < 0 ? '−' : '+') + magnitude;
+  return prefixSign(amount < 0 ? '−' : '+', magnitude, language);
 }

@@ -22,8 +22,8 @@ interface DayGroupedListProps<Row> {
   rows: Row[];
   renderRow(row: Row): ReactNode;
   /** Receives the first row of a day. The total must come from SQL, because the day may span pages. */
-  renderDayTotal(row: Row): ReactNode;
-  onEndReached(): void;
+  renderDayTotal?(row: Row): ReactNode;
+  onEndReached?(): void;
   header?: ReactElement;
   /** Follows the rows: a loading, empty or error state. */
   footer?: ReactElement;
@@ -52,7 +52,7 @@ export function DayGroupedList<Row extends DatedRow>({
         const isLast = rows[index + 1]?.date !== row.date;
         return (
           <View style={styles.column}>
-            {isFirst && <DayHeading date={row.date} total={renderDayTotal(row)} />}
+            {isFirst && <DayHeading date={row.date} total={renderDayTotal?.(row)} />}
             <View style={[styles.cardSlice, isFirst && styles.cardTop, isLast && styles.cardBottom]}>
               {!isFirst && <Divider />}
               {renderRow(row)}
