@@ -1,7 +1,7 @@
 import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { parseAmount } from '@/src/shared/lib/amountParser';
-import type { DateRange } from '@/src/shared/lib/isoDate';
+import type { DateRange, IsoDate } from '@/src/shared/lib/isoDate';
 import type { Language } from '@/src/shared/lib/language';
 import { getCategoryName } from '@/src/shared/lib/recordNames';
 import { buildSearchText, getSearchWords } from '@/src/shared/lib/searchText';
@@ -33,6 +33,8 @@ interface SearchTerm {
 /** A filter whose search words have been matched against names, so that SQL alone selects its rows. */
 export interface ResolvedExpenseFilter extends Omit<ExpenseFilter, 'searchQuery'> {
   searchTerms: SearchTerm[];
+  /** Days inside `range`. If present, SQLite seeks to these days instead of reading the whole range. */
+  dates?: IsoDate[];
 }
 
 interface SearchableName {
@@ -64,12 +66,8 @@ function findMatchingIds(names: SearchableName[], word: string): string[] {
   return names.filter(({ searchText }) => searchText.includes(` ${word}`)).map(({ id }) => id);
 }
 
-export function resolveFilter(
-  { searchQuery, ...restrictions }: ExpenseFilter,
-  names: SearchableNames,
-  decimals: number,
-): ResolvedExpenseFilter {
-  const searchTerms = [...new Set(getSearchWords(searchQuery))].map((word) => {
+export function buildSearchTerms(searchQuery: string, names: SearchableNames, decimals: number): SearchTerm[] {
+  return [...new Set(getSearchWords(searchQuery))].map((word) => {
     const parseResult = parseAmount(word, { decimals, units: [] });
     return {
       word,
@@ -78,7 +76,6 @@ export function resolveFilter(
       vendorIds: findMatchingIds(names.vendors, word),
     };
   });
-  return { ...restrictions, searchTerms };
 }
 
 /** Matches the expenses whose normalized description contains `substring`. */
@@ -88,17 +85,17 @@ export function hasSearchSubstring(substring: string): SQL {
 
 function buildTermCondition({ word, amount, categoryIds, vendorIds }: SearchTerm): SQL | undefined {
   return or(
-    hasSearchSubstring(` ${word}`),
     amount === null ? undefined : eq(expenses.amount, amount),
     categoryIds.length === 0 ? undefined : inArray(expenses.categoryId, categoryIds),
     vendorIds.length === 0 ? undefined : inArray(expenses.vendorId, vendorIds),
+    hasSearchSubstring(` ${word}`),
   );
 }
 
 export function buildFilterCondition(filter: ResolvedExpenseFilter): SQL | undefined {
   return and(
     eq(expenses.currencyCode, filter.currencyCode),
-    isInRange(expenses.date, filter.range),
+    filter.dates ? inArray(expenses.date, [...new Set(filter.dates)]) : isInRange(expenses.date, filter.range),
     filter.categoryId === null ? undefined : eq(expenses.categoryId, filter.categoryId),
     filter.vendorId === null ? undefined : eq(expenses.vendorId, filter.vendorId),
     ...filter.searchTerms.map(buildTermCondition),

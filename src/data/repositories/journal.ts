@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, exists, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, exists, type SQL, sql } from 'drizzle-orm';
 
 import type { IsoDate } from '@/src/shared/lib/isoDate';
 import type { Language } from '@/src/shared/lib/language';
@@ -6,12 +6,13 @@ import type { Language } from '@/src/shared/lib/language';
 import type { Database, Orm } from '../database';
 import { buildAmountSum } from '../expressions';
 import type { Category, Expense } from '../records';
+import { requireRow } from '../ruleError';
 import { categories, expenses, receiptPhotos, vendors } from '../schema';
 import { buildFilterCondition, type ExpenseFilter, type ResolvedExpenseFilter } from './expenseFilter';
 import { type JournalSummary, selectJournalSummary } from './journalSummary';
 import { selectSpending, type Spending } from './spending';
 
-export type { ExpenseFilter, JournalSummary };
+export type { ExpenseFilter };
 
 export const JOURNAL_PAGE_SIZE = 50;
 
@@ -37,6 +38,10 @@ export interface JournalPage {
 export interface JournalExport extends Pick<JournalSummary, 'currency' | 'category' | 'vendor' | 'correctedQuery'> {
   /** Oldest first. */
   rows: JournalRow[];
+  /** The count and the total of the matching expenses that precede `rows`. */
+  offset: number;
+  precedingTotal: number;
+  /** Covers every matching expense, not only `rows`. */
   spending: Spending;
 }
 
@@ -50,31 +55,32 @@ const ROW_COLUMNS = {
   vendorName: vendors.name,
 };
 
+const OLDEST_FIRST = [asc(expenses.date), asc(expenses.sequenceNumber)];
+
 function isBeforeCursor({ date, sequenceNumber }: JournalCursor): SQL {
   return sql`(${expenses.date}, ${expenses.sequenceNumber}) < (${date}, ${sequenceNumber})`;
 }
 
-/** `dates` must lie in the range of `filter`. The range is dropped, so that SQLite seeks to each date. */
-function selectDayTotals(
-  orm: Orm,
-  filter: ResolvedExpenseFilter,
-  dates: IsoDate[],
-): Promise<{ date: IsoDate; dayTotal: number }[]> {
+function selectDayTotals(orm: Orm, filter: ResolvedExpenseFilter): Promise<{ date: IsoDate; dayTotal: number }[]> {
   return orm
     .select({ date: expenses.date, dayTotal: buildAmountSum(expenses.amount) })
     .from(expenses)
-    .where(and(buildFilterCondition({ ...filter, range: null }), inArray(expenses.date, dates)))
+    .where(buildFilterCondition(filter))
     .groupBy(expenses.date)
     .orderBy(desc(expenses.date));
 }
 
-/** Resolves `filter`, and counts and totals every expense that it matches. */
-export function getJournalSummary(
-  database: Database,
-  filter: ExpenseFilter,
-  language: Language,
-): Promise<JournalSummary> {
-  return database.read((orm) => selectJournalSummary(orm, filter, language));
+/** Totals the oldest `rowCount` expenses that meet `condition`. */
+async function selectOldestTotal(orm: Orm, condition: SQL | undefined, rowCount: number): Promise<number> {
+  const oldest = orm
+    .select({ amount: expenses.amount })
+    .from(expenses)
+    .where(condition)
+    .orderBy(...OLDEST_FIRST)
+    .limit(rowCount)
+    .as('oldest');
+  return requireRow(await orm.select({ total: buildAmountSum(oldest.amount) }).from(oldest), `rowCount=${rowCount}`)
+    .total;
 }
 
 /** Returns the matching expenses that precede `cursor`, newest first. A null `cursor` gives the first page. */
@@ -95,7 +101,7 @@ export function getJournalPage(
       .limit(JOURNAL_PAGE_SIZE + 1);
 
     const rows = rowsWithLookahead.slice(0, JOURNAL_PAGE_SIZE);
-    const days = await selectDayTotals(orm, filter, [...new Set(rows.map((row) => row.date))]);
+    const days = await selectDayTotals(orm, { ...filter, dates: rows.map((row) => row.date) });
     const cursorRow = rowsWithLookahead.length > JOURNAL_PAGE_SIZE ? rows.at(-1) : undefined;
     return {
       rows: days.flatMap((day) => rows.filter((row) => row.date === day.date).map((row) => ({ ...row, ...day }))),
@@ -104,11 +110,12 @@ export function getJournalPage(
   });
 }
 
-/** Returns everything that the expense PDF shows, from one consistent read. */
+/** Returns what one part of the expense PDF shows, from one consistent read. By default it has every row. */
 export function getJournalExport(
   database: Database,
   filter: ExpenseFilter,
   language: Language,
+  { offset = 0, limit }: { offset?: number; limit?: number } = {},
 ): Promise<JournalExport> {
   return database.read(async (orm) => {
     const summary = await selectJournalSummary(orm, filter, language);
@@ -120,7 +127,18 @@ export function getJournalExport(
       .innerJoin(categories, eq(categories.id, expenses.categoryId))
       .leftJoin(vendors, eq(vendors.id, expenses.vendorId))
       .where(condition)
-      .orderBy(asc(expenses.date), asc(expenses.sequenceNumber));
-    return { currency, category, vendor, correctedQuery, rows, spending: await selectSpending(orm, condition) };
+      .orderBy(...OLDEST_FIRST)
+      .limit(limit ?? summary.expenseCount)
+      .offset(offset);
+    return {
+      currency,
+      category,
+      vendor,
+      correctedQuery,
+      rows,
+      offset,
+      precedingTotal: await selectOldestTotal(orm, condition, offset),
+      spending: await selectSpending(orm, condition),
+    };
   });
 }

@@ -1,23 +1,29 @@
-import { count, eq } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
 
 import type { Language } from '@/src/shared/lib/language';
 
-import type { Orm } from '../database';
+import type { Database, Orm } from '../database';
 import { buildAmountSum } from '../expressions';
 import type { Category, Currency, Vendor } from '../records';
 import { requireRow } from '../ruleError';
-import { currencies, expenses } from '../schema';
+import { expenses } from '../schema';
 import { selectCategory } from './categories';
+import { selectCurrency } from './currencies';
 import {
   buildFilterCondition,
+  buildSearchTerms,
   type ExpenseFilter,
   type ResolvedExpenseFilter,
-  resolveFilter,
   selectSearchableNames,
 } from './expenseFilter';
 import { correctSearchQuery } from './expenseSearchCorrection';
 import type { ExpenseTotal } from './spending';
 import { selectVendor } from './vendors';
+
+/** Up to this many matches, a search remembers their days, so that its pages do not read the journal again. */
+const MAX_REMEMBERED_MATCH_COUNT = 500;
+
+const TOTAL_COLUMNS = { total: buildAmountSum(expenses.amount), expenseCount: count() };
 
 interface FilterResult extends ExpenseTotal {
   /** Selects exactly the expenses that `total` and `expenseCount` cover. */
@@ -27,6 +33,8 @@ interface FilterResult extends ExpenseTotal {
 }
 
 export interface JournalSummary extends FilterResult {
+  /** As requested, before any correction. */
+  filter: ExpenseFilter;
   currency: Currency;
   /** The records that the filter names. */
   category: Category | null;
@@ -34,11 +42,25 @@ export interface JournalSummary extends FilterResult {
 }
 
 async function selectTotal(orm: Orm, filter: ResolvedExpenseFilter): Promise<ExpenseTotal> {
+  const rows = await orm.select(TOTAL_COLUMNS).from(expenses).where(buildFilterCondition(filter));
+  return requireRow(rows, `currencyCode=${filter.currencyCode}`);
+}
+
+async function selectSearchResult(
+  orm: Orm,
+  filter: ResolvedExpenseFilter,
+): Promise<Omit<FilterResult, 'correctedQuery'>> {
   const rows = await orm
-    .select({ total: buildAmountSum(expenses.amount), expenseCount: count() })
+    .select({
+      ...TOTAL_COLUMNS,
+      dateList: sql<
+        string | null
+      >`iif(count(*) <= ${MAX_REMEMBERED_MATCH_COUNT}, group_concat(${expenses.date}), null)`,
+    })
     .from(expenses)
     .where(buildFilterCondition(filter));
-  return requireRow(rows, `currencyCode=${filter.currencyCode}`);
+  const { total, expenseCount, dateList } = requireRow(rows, `currencyCode=${filter.currencyCode}`);
+  return { total, expenseCount, resolvedFilter: { ...filter, dates: dateList?.split(',') } };
 }
 
 /** The search is corrected only if it matches nothing as typed, and something once corrected. */
@@ -48,14 +70,16 @@ async function applyFilter(
   decimals: number,
   language: Language,
 ): Promise<FilterResult> {
+  const { searchQuery, ...restrictions } = filter;
+  if (searchQuery === '') {
+    const resolvedFilter = { ...restrictions, searchTerms: [] };
+    return { ...(await selectTotal(orm, resolvedFilter)), resolvedFilter, correctedQuery: null };
+  }
+
   const names = await selectSearchableNames(orm, language);
   async function runSearch(correctedQuery: string | null): Promise<FilterResult> {
-    const resolvedFilter = resolveFilter(
-      { ...filter, searchQuery: correctedQuery ?? filter.searchQuery },
-      names,
-      decimals,
-    );
-    return { ...(await selectTotal(orm, resolvedFilter)), resolvedFilter, correctedQuery };
+    const searchTerms = buildSearchTerms(correctedQuery ?? searchQuery, names, decimals);
+    return { ...(await selectSearchResult(orm, { ...restrictions, searchTerms })), correctedQuery };
   }
 
   const typedResult = await runSearch(null);
@@ -73,12 +97,35 @@ export async function selectJournalSummary(
   language: Language,
 ): Promise<JournalSummary> {
   const { currencyCode, categoryId, vendorId } = filter;
-  const currencyRows = await orm.select().from(currencies).where(eq(currencies.code, currencyCode));
-  const currency = requireRow(currencyRows, `currencyCode=${currencyCode}`);
+  const currency = await selectCurrency(orm, currencyCode);
   return {
+    filter,
     currency,
     category: categoryId === null ? null : await selectCategory(orm, categoryId),
     vendor: vendorId === null ? null : await selectVendor(orm, vendorId),
     ...(await applyFilter(orm, filter, currency.decimals, language)),
   };
+}
+
+/** Resolves `filter`, and counts and totals every expense that it matches. */
+export function getJournalSummary(
+  database: Database,
+  filter: ExpenseFilter,
+  language: Language,
+): Promise<JournalSummary> {
+  return database.read((orm) => selectJournalSummary(orm, filter, language));
+}
+
+/** Counts the expenses that only the range of `filter` excludes. */
+export async function countExpensesOutsideRange(
+  database: Database,
+  filter: ExpenseFilter,
+  language: Language,
+): Promise<number> {
+  if (filter.range === null) return 0;
+  return database.read(async (orm) => {
+    const allTime = await selectJournalSummary(orm, { ...filter, range: null }, language);
+    const inRange = await selectTotal(orm, { ...allTime.resolvedFilter, range: filter.range, dates: undefined });
+    return allTime.expenseCount - inRange.expenseCount;
+  });
 }
