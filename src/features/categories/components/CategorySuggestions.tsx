@@ -18,10 +18,11 @@ interface CategorySuggestionsProps {
   group: SuggestionGroup;
   /** The existing categories, which are not suggested again. */
   categories: Category[];
+  onAdded?(categoryId: string): void;
 }
 
 /** Built-in categories that one tap adds. */
-export function CategorySuggestions({ group, categories }: CategorySuggestionsProps): ReactNode {
+export function CategorySuggestions({ group, categories, onAdded }: CategorySuggestionsProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const runWrite = useWriteAction();
@@ -30,7 +31,10 @@ export function CategorySuggestions({ group, categories }: CategorySuggestionsPr
 
   function addSuggestion(presetKey: CategoryPresetKey): void {
     const message = t('categories.suggestions.added', { name: getPresetName(presetKey, language) });
-    void runWrite((database) => createPresetCategory(database, presetKey), message);
+    void runWrite(async (database) => {
+      const categoryId = await createPresetCategory(database, presetKey);
+      onAdded?.(categoryId);
+    }, message);
   }
 
   if (presetKeys.length === 0) return null;

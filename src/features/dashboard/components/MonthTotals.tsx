@@ -45,7 +45,7 @@ export function MonthTotals({ histories }: { histories: SpendingHistory[] }): Re
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   // Two cells share a row, unless a long amount needs all of it.
-  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: spacing.md / 2 },
+  cell: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 });
