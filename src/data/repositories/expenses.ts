@@ -8,7 +8,7 @@ import { getInsertionOrder } from '../expressions';
 import { acceptTypedText, idField, MAX_RECEIPT_COUNT, noteField } from '../fields';
 import { type Entry, type Expense, expenseSchema, type Photo, photoSchema } from '../records';
 import { requireRow, RuleError } from '../ruleError';
-import { currencies, entries, expenses, receiptPhotos } from '../schema';
+import { accounts, currencies, entries, expenses, receiptPhotos } from '../schema';
 import { writeBooks } from '../writeBooks';
 import { selectAccount } from './accounts';
 import { selectCategory } from './categories';
@@ -85,6 +85,18 @@ async function replaceReceipts(transaction: Transaction, expenseId: string, rece
   deletePhotosAfterCommit(previousPaths.filter((path) => !receipts.some((receipt) => receipt.path === path)));
 }
 
+async function rememberPaymentAccount(orm: Orm, { currencyCode, paymentAccountId, date }: ExpenseInput): Promise<void> {
+  const isExpenseCurrency = eq(currencies.code, currencyCode);
+  const [rememberedAccount] = await orm
+    .select({ openingDate: accounts.openingDate })
+    .from(currencies)
+    .innerJoin(accounts, eq(accounts.id, currencies.lastPaymentAccountId))
+    .where(isExpenseCurrency);
+  // The form drops the remembered account for a date before its opening date, which is no choice of the user's.
+  if (paymentAccountId === null && rememberedAccount && date < rememberedAccount.openingDate) return;
+  await orm.update(currencies).set({ lastPaymentAccountId: paymentAccountId }).where(isExpenseCurrency);
+}
+
 function buildColumnValues(
   input: ExpenseInput,
   timestamp: string,
@@ -113,10 +125,7 @@ export function createExpense(database: Database, input: ExpenseInput): Promise<
     await orm.insert(expenses).values({ ...buildColumnValues(values, timestamp), id, createdAt: timestamp });
     await synchronizePayment(transaction, id, values);
     await replaceReceipts(transaction, id, values.receipts);
-    await orm
-      .update(currencies)
-      .set({ lastPaymentAccountId: values.paymentAccountId })
-      .where(eq(currencies.code, values.currencyCode));
+    await rememberPaymentAccount(orm, values);
     return id;
   });
 }

@@ -34,6 +34,10 @@ export function listVendors(database: Database): Promise<Vendor[]> {
   return database.read(selectVendors);
 }
 
+export function getVendor(database: Database, vendorId: string): Promise<Vendor> {
+  return database.read((orm) => selectVendor(orm, vendorId));
+}
+
 export function createVendor(database: Database, input: VendorInput): Promise<string> {
   return writeBooks(database, async ({ orm, createId }) => {
     const id = createId();

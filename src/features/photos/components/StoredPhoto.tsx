@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 
 import { useServices } from '@/src/providers/ServicesContext';
 
-interface StoredPhotoProps extends Pick<ImageProps, 'contentFit' | 'style' | 'onError'> {
+interface StoredPhotoProps extends Pick<
+  ImageProps,
+  'allowDownscaling' | 'contentFit' | 'style' | 'onError' | 'onLoad'
+> {
   /** A file name in the photo directory. */
   path: string;
 }

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { useStartupRecovery } from '@/src/features/photos/hooks/useStartupRecovery';
 import { useSettings } from '@/src/providers/BooksContext';
 import { AmountsHiddenContext } from '@/src/shared/hooks/useMoneyFormatter';
 
@@ -8,6 +9,7 @@ import { TabBar } from './TabBar';
 
 export function TabNavigator(): ReactNode {
   const { amountsHidden } = useSettings();
+  useStartupRecovery();
   return (
     <AmountsHiddenContext value={amountsHidden}>
       <Tabs

@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ExpenseFormScreen } from '@/src/features/expenses/components/ExpenseFormScreen';
+
+export default function ExpenseFormRoute(): ReactNode {
+  const { expenseId, currencyCode, vendorId } = useLocalSearchParams<{
+    expenseId?: string;
+    currencyCode?: string;
+    vendorId?: string;
+  }>();
+  return <ExpenseFormScreen key={expenseId} expenseId={expenseId} currencyCode={currencyCode} vendorId={vendorId} />;
+}

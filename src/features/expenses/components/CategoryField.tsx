@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Category } from '@/src/data/records';
+import { Sheet } from '@/src/shared/feedback/Sheet';
+import { FieldMessage } from '@/src/shared/forms/FieldMessage';
+import { OptionList } from '@/src/shared/forms/OptionList';
+import { useCreationRequest } from '@/src/shared/hooks/useCreationRequest';
+import { getCategoryName } from '@/src/shared/lib/recordNames';
+import { Button } from '@/src/shared/ui/Button';
+import { Chip } from '@/src/shared/ui/Chip';
+import { ChipGroup } from '@/src/shared/ui/ChipGroup';
+import { IconTile } from '@/src/shared/ui/IconTile';
+import { useLanguage } from '@/src/stores/language';
+import { spacing } from '@/src/theme/tokens';
+
+import type { ExpenseFormControl } from '../hooks/useExpenseForm';
+import { getChipCategories } from '../lib/categoryChoices';
+
+/** Chips for the first `categories`, and a sheet that lists them all and adds new ones. */
+export function CategoryField({
+  control,
+  categories,
+}: {
+  control: ExpenseFormControl;
+  categories: Category[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { field, fieldState } = useController({ control, name: 'categoryId' });
+  const requestId = useCreationRequest(field.onChange);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const options = categories.map((category) => ({
+    value: category.id,
+    title: getCategoryName(category, language),
+    leading: <IconTile icon={category.icon} hexColor={category.color} />,
+  }));
+
+  function selectCategory(categoryId: string): void {
+    setIsSheetOpen(false);
+    field.onChange(categoryId);
+  }
+
+  function openCategoryForm(): void {
+    setIsSheetOpen(false);
+    router.navigate({ pathname: '/categories/form', params: { requestId } });
+  }
+
+  return (
+    <View style={styles.field}>
+      <ChipGroup role="radiogroup" aria-label={t('expenses.category.label')}>
+        {getChipCategories(categories, field.value).map((category) => (
+          <Chip
+            key={category.id}
+            role="radio"
+            label={getCategoryName(category, language)}
+            icon={category.icon}
+            iconHexColor={category.color}
+            isSelected={category.id === field.value}
+            onPress={() => field.onChange(category.id)}
+          />
+        ))}
+        <Chip label={t('expenses.category.more')} icon="dots-horizontal" onPress={() => setIsSheetOpen(true)} />
+      </ChipGroup>
+      <FieldMessage errorCode={fieldState.error?.message} />
+      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('expenses.category.label')}>
+        <Button label={t('expenses.category.create')} icon="plus" variant="secondary" onPress={openCategoryForm} />
+        <OptionList options={options} value={field.value} onSelect={selectCategory} />
+      </Sheet>
+    </View>
+  );
+}
+
+// The chips' touch targets already add space above and below them.
+const styles = StyleSheet.create({ field: { marginVertical: -spacing.xs } });

@@ -1,0 +1,113 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import type { Database } from '@/src/data/database';
+import {
+  type DraftValues,
+  type FormDraft,
+  type FormDrafts,
+  type FormName,
+  getDraftPhotoPaths,
+  saveFormDrafts,
+} from '@/src/data/repositories/formDrafts';
+import { useDatabase } from '@/src/providers/DatabaseProvider';
+import { useServices } from '@/src/providers/ServicesContext';
+import type { FormActions } from '@/src/shared/forms/useFormActions';
+
+import { clearRecoveredDraft, getRecoveredDraft } from '../recoveredDrafts';
+
+/** One reader for each open form. A form with nothing to lose returns no draft. */
+const draftReaders = new Set<() => FormDrafts>();
+
+export function isAnyDraftFormOpen(): boolean {
+  return draftReaders.size > 0;
+}
+
+/**
+ * Drafts are stored only while the system may kill the app: in the background, or with a picker open. A form that
+ * is then saved or discarded has no draft, so it can never come back as a duplicate.
+ */
+function synchronizeDrafts(database: Database, isAppActive: boolean): Promise<void> {
+  const drafts = [...draftReaders].reduce<FormDrafts>((merged, readDraft) => ({ ...merged, ...readDraft() }), {});
+  const isPickerOpen = Object.values(drafts).some((draft) => draft.isPickerOpen);
+  return saveFormDrafts(database, isAppActive && !isPickerOpen ? {} : drafts);
+}
+
+interface FormDraftOptions<Name extends FormName, Output> {
+  formName: Name;
+  recordId: string | undefined;
+  form: UseFormReturn<DraftValues[Name], unknown, Output>;
+  actions: FormActions;
+}
+
+export interface FormDraftControls {
+  /** True if the form was recovered, and the app was killed while its picker was open. */
+  wasPickerInterrupted: boolean;
+  recoveredPhotoPaths: string[];
+  /** Stores the drafts of all open forms, runs `pickPhotos`, and clears them again. */
+  runWithStoredDraft<Result>(pickPhotos: () => Promise<Result>): Promise<Result>;
+}
+
+/** Keeps a form's input when the system kills the app, and fills the form with it after the next start. */
+export function useFormDraft<Name extends FormName, Output>({
+  formName,
+  recordId,
+  form,
+  actions,
+}: FormDraftOptions<Name, Output>): FormDraftControls {
+  const database = useDatabase();
+  const { lifecycle } = useServices();
+  const { getValues, reset, subscribe } = form;
+  const isDirty = useRef(false);
+  const isPickerOpen = useRef(false);
+  const isAppActive = useRef(true);
+  const [recoveredDraft] = useState((): FormDraft<Name> | undefined => {
+    const draft: FormDraft<Name> | undefined = getRecoveredDraft(formName);
+    return draft?.recordId === recordId ? draft : undefined;
+  });
+
+  useEffect(
+    () => subscribe({ formState: { isDirty: true }, callback: (state) => (isDirty.current = Boolean(state.isDirty)) }),
+    [subscribe],
+  );
+
+  useEffect(() => {
+    if (!recoveredDraft) return;
+    clearRecoveredDraft(formName);
+    reset(recoveredDraft.values, { keepDefaultValues: true });
+  }, [formName, recoveredDraft, reset]);
+
+  const readDraft = useEffectEvent((): FormDrafts => {
+    const isBeingSaved = actions.isWriting || actions.isClosing();
+    if (isBeingSaved || !(isDirty.current || isPickerOpen.current)) return {};
+    return { [formName]: { recordId, isPickerOpen: isPickerOpen.current, values: getValues() } };
+  });
+
+  useEffect(() => {
+    const draftReader = (): FormDrafts => readDraft();
+    draftReaders.add(draftReader);
+    const unsubscribe = lifecycle.subscribe((state) => {
+      isAppActive.current = state === 'active';
+      // The form still holds its input, so a failure here needs no message.
+      void Promise.allSettled([synchronizeDrafts(database, isAppActive.current)]);
+    });
+    return () => {
+      draftReaders.delete(draftReader);
+      unsubscribe();
+    };
+  }, [database, lifecycle]);
+
+  return {
+    wasPickerInterrupted: recoveredDraft?.isPickerOpen ?? false,
+    recoveredPhotoPaths: getDraftPhotoPaths({ [formName]: recoveredDraft }),
+    runWithStoredDraft(pickPhotos) {
+      isPickerOpen.current = true;
+      return synchronizeDrafts(database, isAppActive.current)
+        .then(pickPhotos)
+        .finally(() => {
+          isPickerOpen.current = false;
+          return Promise.allSettled([synchronizeDrafts(database, isAppActive.current)]);
+        });
+    },
+  };
+}
