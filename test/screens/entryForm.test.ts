@@ -122,3 +122,18 @@ test('deletes an entry after confirmation', async () => {
   await pressControl('Delete entry');
   expect(await getBalance(accountId)).toBe(0);
 });
+
+test('stores an amount typed in Dari digits, and keeps it when saved again unchanged', async () => {
+  const { services, addAccount, getBalance } = await createTestBooks({ language: 'fa' });
+  const accountId = await addAccount();
+  await launchApp(services, `/account/${accountId}`);
+  await pressControl('دریافت');
+  await pressDigits('۱۲۵۰۰');
+  await pressControl('ثبت');
+  expect(await getBalance(accountId)).toBe(12_500_00);
+
+  await pressControl('۱۲٬۵۰۰');
+  await pressControl('ثبت');
+  expect(services.haptics.playedFeedback.filter((feedback) => feedback === 'success')).toHaveLength(2);
+  expect(await getBalance(accountId)).toBe(12_500_00);
+});
