@@ -4,7 +4,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,6 +42,7 @@ interface SheetProps extends SheetVisibility, PropsWithChildren {
  */
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen } = props;
+  const sheetId = useId();
   const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
   const [presentationCount, setPresentationCount] = useState(0);
 
@@ -59,9 +60,10 @@ export function Sheet(props: SheetProps): ReactNode {
   }, [phase]);
 
   if (phase === 'closed') return null;
+  // The portal host renders its nodes as an array, so without a key this sheet would inherit a closed one's state.
   return (
-    <Portal key={presentationCount}>
-      <PresentedSheet {...props} />
+    <Portal>
+      <PresentedSheet key={`${sheetId}-${presentationCount}`} {...props} />
     </Portal>
   );
 }
