@@ -8,10 +8,6 @@ export const expenses = {
     label: 'Category',
     more: 'More',
     create: 'New category',
-    suggestions: {
-      household: 'Suggested for a household',
-      shop: 'Suggested for a shop',
-    },
   },
   payment: {
     label: 'Paid from',

@@ -10,10 +10,6 @@ export const expenses: typeof english = {
     label: 'کتگوری',
     more: 'بیشتر',
     create: 'کتگوری جدید',
-    suggestions: {
-      household: 'پیشنهاد برای خانه',
-      shop: 'پیشنهاد برای دکان',
-    },
   },
   payment: {
     label: 'پرداخت از',

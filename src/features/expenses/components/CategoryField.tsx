@@ -5,20 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Category } from '@/src/data/records';
-import { Sheet } from '@/src/shared/feedback/Sheet';
 import { FieldMessage } from '@/src/shared/forms/FieldMessage';
-import { OptionList } from '@/src/shared/forms/OptionList';
 import { useCreationRequest } from '@/src/shared/hooks/useCreationRequest';
 import { getCategoryName } from '@/src/shared/lib/recordNames';
-import { Button } from '@/src/shared/ui/Button';
 import { Chip } from '@/src/shared/ui/Chip';
 import { ChipGroup } from '@/src/shared/ui/ChipGroup';
-import { IconTile } from '@/src/shared/ui/IconTile';
 import { useLanguage } from '@/src/stores/language';
 import { spacing } from '@/src/theme/tokens';
 
 import type { ExpenseFormControl } from '../hooks/useExpenseForm';
 import { getChipCategories } from '../lib/categoryChoices';
+import { CategorySheet } from './CategorySheet';
 
 /** Chips for the first `categories`, and a sheet that lists them all and adds new ones. */
 export function CategoryField({
@@ -33,11 +30,6 @@ export function CategoryField({
   const { field, fieldState } = useController({ control, name: 'categoryId' });
   const requestId = useCreationRequest(field.onChange);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = categories.map((category) => ({
-    value: category.id,
-    title: getCategoryName(category, language),
-    leading: <IconTile icon={category.icon} hexColor={category.color} />,
-  }));
 
   function selectCategory(categoryId: string): void {
     setIsSheetOpen(false);
@@ -66,10 +58,14 @@ export function CategoryField({
         <Chip label={t('expenses.category.more')} icon="dots-horizontal" onPress={() => setIsSheetOpen(true)} />
       </ChipGroup>
       <FieldMessage errorCode={fieldState.error?.message} />
-      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('expenses.category.label')}>
-        <Button label={t('expenses.category.create')} icon="plus" variant="secondary" onPress={openCategoryForm} />
-        <OptionList options={options} value={field.value} onSelect={selectCategory} />
-      </Sheet>
+      <CategorySheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        categories={categories}
+        categoryId={field.value}
+        onSelect={selectCategory}
+        onCreate={openCategoryForm}
+      />
     </View>
   );
 }

@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Vendor } from '@/src/data/records';
-import { joinCaptionParts } from '@/src/shared/lib/direction';
 import { Card } from '@/src/shared/ui/Card';
 import { Divider } from '@/src/shared/ui/Divider';
 import { ListRow } from '@/src/shared/ui/ListRow';
-import { useLanguage } from '@/src/stores/language';
 
-import { formatPhoneNumber } from '../lib/phoneNumberFormat';
+import { useVendorCaption } from '../hooks/useVendorCaption';
 import { VendorAvatar } from './VendorAvatar';
 
 interface VendorListRowProps {
@@ -21,15 +18,13 @@ interface VendorListRowProps {
 
 /** The rows of a recycling list share no parent, so each draws its own slice of the card. */
 export function VendorListRow({ vendor, isFirst, isLast }: VendorListRowProps): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const phoneNumber = vendor.whatsapp && formatPhoneNumber(vendor.whatsapp, language);
+  const getCaption = useVendorCaption();
   return (
     <Card style={[styles.slice, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
       {!isFirst && <Divider />}
       <ListRow
         title={vendor.name}
-        subtitle={joinCaptionParts([vendor.archived ? t('common.archived') : null, phoneNumber], language)}
+        subtitle={getCaption(vendor)}
         leading={<VendorAvatar vendor={vendor} />}
         showChevron
         onPress={() => router.navigate({ pathname: '/vendors/[vendorId]', params: { vendorId: vendor.id } })}

@@ -8,10 +8,9 @@ import { type Option, OptionList } from '@/src/shared/forms/OptionList';
 import { SearchInput } from '@/src/shared/forms/SearchInput';
 import { Button } from '@/src/shared/ui/Button';
 import { IconTile } from '@/src/shared/ui/IconTile';
-import { useLanguage } from '@/src/stores/language';
 import { CATEGORY_COLORS } from '@/src/theme/categoryColors';
 
-import { formatPhoneNumber } from '../lib/phoneNumberFormat';
+import { useVendorCaption } from '../hooks/useVendorCaption';
 import { searchVendors } from '../lib/vendorSearch';
 import { VendorAvatar } from './VendorAvatar';
 
@@ -23,9 +22,11 @@ const MAX_ROW_COUNT = 30;
 interface VendorOptionsProps {
   vendors: Vendor[];
   vendorId: string | null;
+  /** The title of the option that selects no vendor. */
+  nullOptionTitle?: string;
   onSelect(vendorId: string | null): void;
-  /** Receives the search text, as the new vendor's name. */
-  onCreate(name: string): void;
+  /** Adds a "New vendor" button, and receives the search text as the new vendor's name. */
+  onCreate?(name: string): void;
 }
 
 export function VendorSheet({ isOpen, onClose, ...optionsProps }: SheetVisibility & VendorOptionsProps): ReactNode {
@@ -41,12 +42,13 @@ export function VendorSheet({ isOpen, onClose, ...optionsProps }: SheetVisibilit
 function VendorOptions({
   vendors,
   vendorId,
+  nullOptionTitle,
   onSelect,
   onCreate,
   isSearchable,
 }: VendorOptionsProps & { isSearchable: boolean }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const getCaption = useVendorCaption();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matches = searchVendors(vendors, deferredQuery);
@@ -55,19 +57,21 @@ function VendorOptions({
   const vendorOptions: Option<string | null>[] = matches.slice(0, MAX_ROW_COUNT).map((vendor) => ({
     value: vendor.id,
     title: vendor.name,
-    subtitle: vendor.whatsapp && formatPhoneNumber(vendor.whatsapp, language),
+    subtitle: getCaption(vendor),
     leading: <VendorAvatar vendor={vendor} />,
   }));
   const noVendorOption = {
     value: null,
-    title: t('vendors.none'),
+    title: nullOptionTitle ?? t('vendors.none'),
     leading: <IconTile icon="minus-circle-outline" hexColor={CATEGORY_COLORS.grey} />,
   };
 
   return (
     <>
       {isSearchable && <SearchInput label={t('vendors.search')} value={query} onChange={setQuery} />}
-      <Button label={t('vendors.newTitle')} icon="plus" variant="secondary" onPress={() => onCreate(query)} />
+      {onCreate && (
+        <Button label={t('vendors.newTitle')} icon="plus" variant="secondary" onPress={() => onCreate(query)} />
+      )}
       <OptionList
         options={deferredQuery === '' ? [noVendorOption, ...vendorOptions] : vendorOptions}
         value={vendorId}
