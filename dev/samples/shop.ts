@@ -7,8 +7,12 @@ import { addDays, type IsoDate } from '@/src/shared/lib/isoDate';
 
 import { createSeededRandom } from './random';
 import type { SampleContext } from './sampleContext';
+import { writeReceiptPhoto } from './shopPhotos';
 import { createShopRecords, type ShopRecords } from './shopRecords';
 import { SHOP_TEXT, type ShopText } from './shopText';
+
+/** Stock bought within this many days has a photo of its bill. */
+const RECEIPT_PERIOD_DAYS = 30;
 
 interface ShopDay extends SampleContext, ShopRecords {
   date: IsoDate;
@@ -61,6 +65,12 @@ async function writeExpenses(shopDay: ShopDay): Promise<void> {
       receipts: [],
       ...overrides,
     });
+  async function buyStock(description: string, amount: number, vendor: 'flour' | 'oil'): Promise<void> {
+    const bill = { vendorName: text[`${vendor}Vendor`], description, amount, date };
+    const hasReceipt = date > addDays(shopDay.today, -RECEIPT_PERIOD_DAYS);
+    const receipts = hasReceipt ? [await writeReceiptPhoto(shopDay, bill)] : [];
+    await addExpense(description, stock, amount, { vendorId: vendors[vendor], receipts });
+  }
 
   if (day === 2) await addExpense(text.storeroom, shopRent, 230_00, inDollars);
   if (day === 6) await addExpense(text.customs, freight, 82_50, inDollars);
@@ -70,9 +80,9 @@ async function writeExpenses(shopDay: ShopDay): Promise<void> {
   if (day % 2 === 0) await addExpense(text.lunch, meals, pickAmount(200_00, 450_00));
   if (day % 5 === 3)
     await addExpense(text.delivery, freight, pickAmount(500_00, 1_400_00), { vendorId: vendors.driver });
-  if (day % 20 === 4) await addExpense(text.oil, stock, pickAmount(9_000_00, 22_000_00), { vendorId: vendors.oil });
-  if (day === 15) await addExpense(text.rice, stock, pickAmount(12_000_00, 34_000_00), { vendorId: vendors.oil });
-  if (day % 10 === 8) await addExpense(text.flour, stock, 7_200_00, { vendorId: vendors.flour });
+  if (day % 20 === 4) await buyStock(text.oil, pickAmount(9_000_00, 22_000_00), 'oil');
+  if (day === 15) await buyStock(text.rice, pickAmount(12_000_00, 34_000_00), 'oil');
+  if (day % 10 === 8) await buyStock(text.flour, 7_200_00, 'flour');
 }
 
 /** Six months of a grocery's books, up to today. */

@@ -1,10 +1,12 @@
 import type { AccountType } from '@/src/data/fields';
+import type { Photo } from '@/src/data/records';
 import { createAccount, setAccountArchived } from '@/src/data/repositories/accounts';
 import { createPresetCategory } from '@/src/data/repositories/categories';
 import { createVendor } from '@/src/data/repositories/vendors';
 import type { IsoDate } from '@/src/shared/lib/isoDate';
 
 import type { SampleContext } from './sampleContext';
+import { writeStorefrontPhoto } from './shopPhotos';
 import { SHOP_TEXT } from './shopText';
 
 /** The ids of the records that the shop's entries and expenses refer to. */
@@ -14,16 +16,14 @@ export interface ShopRecords {
   vendors: Record<'flour' | 'oil' | 'landlord' | 'driver', string>;
 }
 
-export async function createShopRecords(
-  { database, language }: SampleContext,
-  openingDate: IsoDate,
-): Promise<ShopRecords> {
+export async function createShopRecords(context: SampleContext, openingDate: IsoDate): Promise<ShopRecords> {
+  const { database, language } = context;
   const text = SHOP_TEXT[language];
   const addAccount = (name: string, type: AccountType, currencyCode: string, openingBalance: number): Promise<string> =>
     createAccount(database, { name, type, currencyCode, openingBalance, openingDate });
   // The numbers are invented: never dial or message them.
-  const addVendor = (name: string, whatsapp = ''): Promise<string> =>
-    createVendor(database, { name, whatsapp, photoPath: null });
+  const addVendor = (name: string, whatsapp = '', photo?: Photo): Promise<string> =>
+    createVendor(database, { name, whatsapp, photoPath: photo?.path ?? null });
 
   await setAccountArchived(database, await addAccount(text.oldTill, 'cash', 'AFN', 0), true);
   return {
@@ -41,8 +41,12 @@ export async function createShopRecords(
       meals: await createPresetCategory(database, 'meals'),
     },
     vendors: {
-      flour: await addVendor(text.flourVendor, '+93701234567'),
-      oil: await addVendor(text.oilVendor, '+93791234567'),
+      flour: await addVendor(
+        text.flourVendor,
+        '+93701234567',
+        await writeStorefrontPhoto(context, '#2F7D5B', '#EFE6D0'),
+      ),
+      oil: await addVendor(text.oilVendor, '+93791234567', await writeStorefrontPhoto(context, '#B8432F', '#F0C33C')),
       landlord: await addVendor(text.landlord),
       driver: await addVendor(text.driver, '+93711234567'),
     },

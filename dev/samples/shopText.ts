@@ -21,6 +21,15 @@ const en = {
   wages: 'Shop assistant',
   storeroom: 'Storeroom rent',
   customs: 'Freight from Torkham',
+  bill: {
+    address: 'Mandawi market, Kabul',
+    customer: 'Customer',
+    date: 'Date',
+    item: 'Item',
+    amount: 'Amount',
+    total: 'Total (AFN)',
+    paid: 'PAID',
+  },
 };
 
 const fa: typeof en = {
@@ -46,6 +55,15 @@ const fa: typeof en = {
   wages: 'معاش شاگرد',
   storeroom: 'کرایه گدام',
   customs: 'باربری از تورخم',
+  bill: {
+    address: 'مندوی کابل',
+    customer: 'مشتری',
+    date: 'تاریخ',
+    item: 'جنس',
+    amount: 'مبلغ',
+    total: 'مجموع به افغانی',
+    paid: 'پرداخت شد',
+  },
 };
 
 export const SHOP_TEXT = { en, fa };
