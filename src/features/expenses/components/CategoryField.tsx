@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Category } from '@/src/data/records';
 import { FieldMessage } from '@/src/shared/forms/FieldMessage';
@@ -17,6 +17,11 @@ import type { ExpenseFormControl } from '../hooks/useExpenseForm';
 import { getChipCategories } from '../lib/categoryChoices';
 import { CategorySheet } from './CategorySheet';
 
+/** Below this window height fewer chips are shown, so that the fields under them stay above the keypad. */
+const COMPACT_WINDOW_HEIGHT = 780;
+const CHIP_COUNT = 5;
+const COMPACT_CHIP_COUNT = 3;
+
 /** Chips for the first `categories`, and a sheet that lists them all and adds new ones. */
 export function CategoryField({
   control,
@@ -30,6 +35,7 @@ export function CategoryField({
   const { field, fieldState } = useController({ control, name: 'categoryId' });
   const requestId = useCreationRequest(field.onChange);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const chipCount = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_CHIP_COUNT : CHIP_COUNT;
 
   function selectCategory(categoryId: string): void {
     setIsSheetOpen(false);
@@ -44,7 +50,7 @@ export function CategoryField({
   return (
     <View style={styles.field}>
       <ChipGroup role="radiogroup" aria-label={t('expenses.category.label')}>
-        {getChipCategories(categories, field.value).map((category) => (
+        {getChipCategories(categories, field.value, chipCount).map((category) => (
           <Chip
             key={category.id}
             role="radio"
