@@ -2,6 +2,7 @@
 export type LifecycleState = 'active' | 'inactive' | 'background';
 
 export interface AppLifecycle {
+  getState(): LifecycleState;
   /** Returns the unsubscribe function. */
   subscribe(listener: (state: LifecycleState) => void): () => void;
 }

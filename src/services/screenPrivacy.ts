@@ -1,4 +1,4 @@
 export interface ScreenPrivacy {
-  /** Hides or shows the app's content in the app switcher. */
-  setProtected(isProtected: boolean): Promise<void>;
+  /** Hides or shows the app's content in the app switcher. On Android, hiding it also blocks screenshots. */
+  setProtected(isProtected: boolean): void;
 }

@@ -1,12 +1,16 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
-import type { AppLifecycle } from '../appLifecycle';
+import type { AppLifecycle, LifecycleState } from '../appLifecycle';
+
+/** iOS also reports `unknown`, while the app launches. */
+function convertAppState(status: AppStateStatus): LifecycleState {
+  return status === 'active' || status === 'background' ? status : 'inactive';
+}
 
 export const expoLifecycle: AppLifecycle = {
+  getState: () => convertAppState(AppState.currentState),
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active' || state === 'inactive' || state === 'background') listener(state);
-    });
+    const subscription = AppState.addEventListener('change', (status) => listener(convertAppState(status)));
     return () => subscription.remove();
   },
 };
