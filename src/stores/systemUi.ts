@@ -7,6 +7,13 @@ export function isSystemUiOpen(): boolean {
   return useSystemUiStore.getState().openCount > 0;
 }
 
+/** Calls `listener` each time that the app asks for a system screen. Returns the unsubscribe function. */
+export function subscribeToSystemUiRequests(listener: () => void): () => void {
+  return useSystemUiStore.subscribe((state, previousState) => {
+    if (state.openCount > previousState.openCount) listener();
+  });
+}
+
 /**
  * Runs an operation that opens a camera, picker, share sheet, print dialog or permission dialog.
  * Android reports each as a move to the background, which would otherwise lock the app.

@@ -1,6 +1,8 @@
 export const settings = {
   title: 'Settings',
   general: 'General',
+  security: 'Security',
+  yourData: 'Your data',
   language: 'Language',
   calendar: 'Gregorian dates',
   theme: 'Theme',

@@ -3,6 +3,8 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   title: 'تنظیمات',
   general: 'عمومی',
+  security: 'امنیت',
+  yourData: 'معلومات شما',
   language: 'زبان',
   calendar: 'تاریخ هجری شمسی',
   theme: 'ظاهر برنامه',

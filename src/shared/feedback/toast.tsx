@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { runWhenUnlocked } from '@/src/stores/lock';
 import { defineStyles } from '@/src/theme/defineStyles';
 import { contentColumn, radii, spacing } from '@/src/theme/tokens';
 
@@ -12,9 +13,12 @@ type ToastKind = 'success' | 'error';
 
 const DURATIONS_MS: Record<ToastKind, number> = { success: 2000, error: 5000 };
 
+/** Under the lock, the toast waits: a screen reader must not read it out, and the user must not miss it. */
 export function showToast(kind: ToastKind, message: string): void {
-  toast.custom(<ToastMessage kind={kind} message={message} />, { duration: DURATIONS_MS[kind] });
-  AccessibilityInfo.announceForAccessibility(message);
+  runWhenUnlocked(() => {
+    toast.custom(<ToastMessage kind={kind} message={message} />, { duration: DURATIONS_MS[kind] });
+    AccessibilityInfo.announceForAccessibility(message);
+  });
 }
 
 function ToastMessage({ kind, message }: { kind: ToastKind; message: string }): ReactNode {

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { LockGate } from '@/src/features/lock/components/LockGate';
 import { OverlayHost } from '@/src/shared/feedback/OverlayHost';
 import { useColors } from '@/src/theme/useColors';
 
@@ -9,9 +10,11 @@ export function RootNavigator(): ReactNode {
   const colors = useColors();
   return (
     <KeyboardProvider>
-      <OverlayHost>
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
-      </OverlayHost>
+      <LockGate>
+        <OverlayHost>
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+        </OverlayHost>
+      </LockGate>
     </KeyboardProvider>
   );
 }

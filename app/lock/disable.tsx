@@ -1,0 +1,1 @@
+export { DisableLockScreen as default } from '@/src/features/lock/components/DisableLockScreen';

@@ -1,0 +1,1 @@
+export { PasscodeSetupScreen as default } from '@/src/features/lock/components/PasscodeSetupScreen';

@@ -1,0 +1,47 @@
+import { create } from 'zustand';
+
+import type { Services } from '@/src/services/services';
+
+import { getNextLockState, type LockEvent, type LockState } from './lockMachine';
+import { isSystemUiOpen } from './systemUi';
+
+export type LockStatus = LockState['status'];
+
+const useLockStore = create<LockState>(() => ({ status: 'starting' }));
+
+export function useLockStatus(): LockStatus {
+  return useLockStore((state) => state.status);
+}
+
+export function getLockStatus(): LockStatus {
+  return useLockStore.getState().status;
+}
+
+/** Returns true while the Lock screen or the privacy cover lies over the app. */
+export function isContentHidden(): boolean {
+  const status = getLockStatus();
+  return status === 'locked' || status === 'covered';
+}
+
+export function dispatchLockEvent(event: LockEvent, { clock, lifecycle }: Pick<Services, 'clock' | 'lifecycle'>): void {
+  const environment = {
+    now: clock.getCurrentTime().getTime(),
+    lifecycleState: lifecycle.getState(),
+    isSystemUiOpen: isSystemUiOpen(),
+  };
+  useLockStore.setState((state) => getNextLockState(state, event, environment), true);
+}
+
+export function resetLockState(): void {
+  useLockStore.setState(useLockStore.getInitialState(), true);
+}
+
+/** Calls `callback` now, or after unlocking if the content is hidden. */
+export function runWhenUnlocked(callback: () => void): void {
+  if (!isContentHidden()) return callback();
+  const unsubscribe = useLockStore.subscribe(({ status }) => {
+    if (status !== 'unlocked') return;
+    unsubscribe();
+    callback();
+  });
+}

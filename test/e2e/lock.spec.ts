@@ -1,0 +1,65 @@
+import { expect, type Page } from '@playwright/test';
+
+import { LIFECYCLE_EVENT_NAME } from '@/dev/simulation';
+
+import { getButton, test } from './support/test';
+
+const PASSCODE = '1234';
+
+async function enterPasscode(page: Page, heading: string) {
+  await page.getByRole('heading', { name: heading }).waitFor();
+  for (const digit of PASSCODE) await getButton(page, digit).click();
+}
+
+async function leaveAndReturn(page: Page) {
+  await page.evaluate((eventName) => {
+    for (const detail of ['background', 'active']) window.dispatchEvent(new CustomEvent(eventName, { detail }));
+  }, LIFECYCLE_EVENT_NAME);
+  await page.getByRole('heading', { name: 'Enter your passcode' }).waitFor();
+}
+
+async function enableLock(page: Page) {
+  await page.goto('/settings?sample=empty');
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await getButton(page, 'Set a passcode').click();
+  await enterPasscode(page, 'Choose a new passcode');
+  await enterPasscode(page, 'Enter it once more');
+  await page.getByText('App lock is on').waitFor();
+}
+
+test('the lock covers an open sheet and a toast', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('biometricsEnrolled', 'true'));
+  await enableLock(page);
+  // The toast library suspends its timeouts while the page reports that it is hidden.
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await leaveAndReturn(page);
+  const screenshotOverSheetAndToast = await page.screenshot();
+  await expect(page.getByText('Unlock with a fingerprint?')).toBeAttached();
+  await expect(page.getByText('App lock is on')).toBeAttached();
+  await expect(page.getByRole('dialog').or(page.getByRole('alert'))).toHaveCount(0);
+
+  await page.reload();
+  await page.getByRole('heading', { name: 'Enter your passcode' }).waitFor();
+  await expect.poll(async () => screenshotOverSheetAndToast.equals(await page.screenshot())).toBe(true);
+});
+
+test('a hardware keyboard types the passcode', async ({ page }) => {
+  await enableLock(page);
+  await leaveAndReturn(page);
+  await page.keyboard.type(PASSCODE);
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('an autofocused field takes no input under the lock', async ({ page }) => {
+  await enableLock(page);
+  await page.goto('/settings/report-name');
+  const nameField = page.getByRole('textbox', { name: 'Shop or family name', includeHidden: true });
+  await nameField.waitFor({ state: 'attached' });
+  await page.keyboard.type('abc');
+  await enterPasscode(page, 'Enter your passcode');
+  await expect(page.getByRole('heading', { name: 'Name on reports' })).toBeVisible();
+  await expect(nameField).toHaveValue('');
+});
