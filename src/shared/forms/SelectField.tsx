@@ -20,8 +20,11 @@ interface SelectFieldProps {
 export function SelectField({ label, icon, valueText, errorCode, onPress }: SelectFieldProps): ReactNode {
   const styles = useFieldStyles();
   return (
-    <View>
-      <Touchable style={[styles.frame, errorCode !== undefined && styles.invalidFrame]} onPress={() => onPress()}>
+    <View style={styles.stretched}>
+      <Touchable
+        style={[styles.frame, styles.stretched, errorCode !== undefined && styles.invalidFrame]}
+        onPress={() => onPress()}
+      >
         <Icon name={icon} color="secondaryText" />
         <View style={styles.body}>
           <AppText variant={valueText ? 'caption' : 'body'} color="secondaryText">

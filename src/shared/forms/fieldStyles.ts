@@ -14,6 +14,8 @@ export const useFieldStyles = defineStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  /** Gives neighbouring fields in `Columns` the same height. */
+  stretched: { flexGrow: 1 },
   focusedFrame: { borderColor: colors.primary },
   invalidFrame: { borderColor: colors.negative },
   body: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs },
