@@ -38,7 +38,13 @@ export function OpeningBalanceCard({ control, currency, isCurrencyLocked }: Open
         title={t('accounts.openingBalance')}
         trailing={!isCurrencyLocked && <CurrencySwitch currency={currency} onChange={currencyField.onChange} />}
       />
-      <AmountField control={control} name="openingAmount" label={t('accounts.openingBalance')} currency={currency} />
+      <AmountField
+        control={control}
+        name="openingAmount"
+        label={t('accounts.openingBalance')}
+        currency={currency}
+        isNegative={signField.value === 'negative'}
+      />
       <SegmentedControl
         label={t('accounts.form.sign')}
         options={signOptions}

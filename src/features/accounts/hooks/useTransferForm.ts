@@ -48,8 +48,6 @@ export interface TransferFormState {
   removeTransfer(savedTransfer: Transfer): void;
 }
 
-const SIDE_FIELD_NAMES = ['sourceAccount', 'destinationAccount', 'sourceAmount', 'destinationAmount'] as const;
-
 /** Each amount is parsed in its account's currency, so the schema depends on the selected `sides`. */
 function createFormSchema(sides: TransferSides): z.ZodMiniType<TransferInput, TransferFormValues> {
   const unusedAmountField = z.pipe(
@@ -100,9 +98,8 @@ export function useTransferForm({ transfer, initialSides }: TransferFormSource):
   });
 
   const updateSides: TransferFormState['updateSides'] = (getNextSides) => {
-    const sides = getNextSides(form.getValues());
-    for (const name of SIDE_FIELD_NAMES) form.setValue(name, sides[name], { shouldDirty: true });
-    form.clearErrors(SIDE_FIELD_NAMES);
+    form.setValues(getNextSides(form.getValues()), { shouldDirty: true });
+    form.clearErrors(['sourceAmount', 'destinationAmount']);
   };
 
   const saveTransfer = form.handleSubmit((input) =>
