@@ -66,8 +66,13 @@ function findMatchingIds(names: SearchableName[], word: string): string[] {
   return names.filter(({ searchText }) => searchText.includes(` ${word}`)).map(({ id }) => id);
 }
 
+function countMatchedNames({ categoryIds, vendorIds }: SearchTerm): number {
+  return categoryIds.length + vendorIds.length;
+}
+
+/** The term that matches the fewest names comes first, because SQLite stops at the first term that a row fails. */
 export function buildSearchTerms(searchQuery: string, names: SearchableNames, decimals: number): SearchTerm[] {
-  return [...new Set(getSearchWords(searchQuery))].map((word) => {
+  const searchTerms = [...new Set(getSearchWords(searchQuery))].map((word) => {
     const parseResult = parseAmount(word, { decimals, units: [] });
     return {
       word,
@@ -76,6 +81,7 @@ export function buildSearchTerms(searchQuery: string, names: SearchableNames, de
       vendorIds: findMatchingIds(names.vendors, word),
     };
   });
+  return searchTerms.sort((left, right) => countMatchedNames(left) - countMatchedNames(right));
 }
 
 /** Matches the expenses whose normalized description contains `substring`. */

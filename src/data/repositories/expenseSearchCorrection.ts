@@ -1,10 +1,11 @@
 // Corrects the words of a search, not its rows: fuzzy row matching would add unrelated expenses to a total.
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 import Fuse from 'fuse.js/basic';
 
 import { findWrittenWord, getSearchWords, replaceWrittenWords } from '@/src/shared/lib/searchText';
 
 import type { Orm } from '../database';
+import { hasRows } from '../expressions';
 import { expenses } from '../schema';
 import { type ExpenseFilter, hasSearchSubstring, type SearchableNames } from './expenseFilter';
 
@@ -13,6 +14,9 @@ const CORRECTABLE_WORD_PATTERN = /^\p{L}{3,}$/u;
 
 /** Edits per character of a padded word: one edit in 3 or 4 letters, two in 5 to 7. */
 const MAX_EDIT_RATIO = 0.3;
+
+/** Bounds the text that the JavaScript thread splits into words, however long the journal is. */
+const MAX_CANDIDATE_ROW_COUNT = 3000;
 
 /** Fuse matches substrings. With a space at each end, a word's boundaries count too. */
 function padWord(word: string): string {
@@ -33,13 +37,19 @@ function findClosestWord(word: string, vocabulary: string[]): string | undefined
   return fuse.search(padWord(word))[0]?.item.trim();
 }
 
-/** A mistyped word nearly always keeps its first or its last two letters, so only those descriptions are read. */
+/** A mistyped word nearly always keeps its first or its last two letters, so only the newest such descriptions are read. */
 async function selectCandidateSearchText(orm: Orm, currencyCode: string, word: string): Promise<string> {
   const sharesLetters = or(hasSearchSubstring(` ${word.slice(0, 2)}`), hasSearchSubstring(word.slice(-2)));
-  const [row] = await orm
-    .select({ searchText: sql<string | null>`group_concat(${expenses.searchText}, '')` })
+  const candidates = orm
+    .select({ searchText: expenses.searchText })
     .from(expenses)
-    .where(and(eq(expenses.currencyCode, currencyCode), sharesLetters));
+    .where(and(eq(expenses.currencyCode, currencyCode), sharesLetters))
+    .orderBy(desc(expenses.date))
+    .limit(MAX_CANDIDATE_ROW_COUNT)
+    .as('candidates');
+  const [row] = await orm
+    .select({ searchText: sql<string | null>`group_concat(${candidates.searchText}, '')` })
+    .from(candidates);
   return row?.searchText ?? '';
 }
 
@@ -61,10 +71,11 @@ async function findCorrection(
   { categories, vendors }: SearchableNames,
 ): Promise<string | undefined> {
   const names = [...categories, ...vendors];
-  const descriptionSearchText = await selectCandidateSearchText(orm, currencyCode, word);
-  const vocabulary = buildVocabulary(descriptionSearchText + names.map(({ searchText }) => searchText).join(''));
-  if (vocabulary.some((knownWord) => knownWord.startsWith(word))) return undefined;
+  const namesSearchText = names.map(({ searchText }) => searchText).join('');
+  const hasWordPrefix = and(eq(expenses.currencyCode, currencyCode), hasSearchSubstring(` ${word}`));
+  if (namesSearchText.includes(` ${word}`) || (await hasRows(orm, expenses, hasWordPrefix))) return undefined;
 
+  const vocabulary = buildVocabulary((await selectCandidateSearchText(orm, currencyCode, word)) + namesSearchText);
   const closestWord = findClosestWord(word, vocabulary);
   if (closestWord === undefined) return undefined;
   return (
