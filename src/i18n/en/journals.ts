@@ -1,3 +1,30 @@
 export const journals = {
   title: 'Journals',
+  openReports: 'Reports',
+  monthCount_one: '{{count, digits}} expense in {{month}}',
+  monthCount_other: '{{count, digits}} expenses in {{month}}',
+  nothingSpent: 'Nothing spent in {{month}}',
+  moreCategories: '{{categoryCount, digits}} more',
+  journalTitle: '{{currency, isolate}} journal',
+  search: 'Search expenses',
+  correctedSearch: 'Showing results for “{{query, isolate}}”',
+  hasReceipt: 'Has a receipt',
+  exportPdf: 'Export PDF',
+  outsideRange_one: '{{count, digits}} expense is on another date.',
+  outsideRange_other: '{{count, digits}} expenses are on other dates.',
+  showAllTime: 'Show all time',
+  filters: {
+    category: 'Category',
+    allCategories: 'All categories',
+    allVendors: 'All vendors',
+  },
+  empty: {
+    title: 'No expenses yet',
+    message: 'What you spend in this currency is listed here, day by day.',
+    action: 'Add an expense',
+  },
+  noMatch: {
+    title: 'No matching expenses',
+    message: 'Try another word, date, category or vendor.',
+  },
 };

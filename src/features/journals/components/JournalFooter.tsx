@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { JournalSummary } from '@/src/data/repositories/journalSummary';
+import { ScreenFooter } from '@/src/shared/layout/ScreenFooter';
+import { AppText } from '@/src/shared/ui/AppText';
+import { Button } from '@/src/shared/ui/Button';
+import { Money } from '@/src/shared/ui/Money';
+import { spacing } from '@/src/theme/tokens';
+
+export function JournalFooter({ summary, onExport }: { summary: JournalSummary; onExport(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScreenFooter>
+      <View style={styles.row}>
+        <View accessible role="status" aria-live="polite" style={styles.total}>
+          <AppText variant="caption" color="secondaryText">
+            {t('common.expenseCount', { count: summary.expenseCount })}
+          </AppText>
+          <Money amount={summary.total} currency={summary.currency} variant="heading" />
+        </View>
+        <Button label={t('journals.exportPdf')} icon="tray-arrow-up" onPress={onExport} />
+      </View>
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
+  total: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Currency } from '@/src/data/records';
+import type { ExpenseFilter } from '@/src/data/repositories/journal';
+import { NotFoundScreen } from '@/src/features/shell/components/NotFoundScreen';
+import { useCurrencies } from '@/src/providers/BooksContext';
+import { Notice } from '@/src/shared/feedback/Notice';
+import { SearchInput } from '@/src/shared/forms/SearchInput';
+import { Screen } from '@/src/shared/layout/Screen';
+import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
+import { getCurrencyName } from '@/src/shared/lib/recordNames';
+import { RoundButton } from '@/src/shared/ui/RoundButton';
+import { useLanguage } from '@/src/stores/language';
+import { contentColumn, spacing } from '@/src/theme/tokens';
+
+import { useJournal } from '../hooks/useJournal';
+import { useJournalFilter } from '../hooks/useJournalFilter';
+import { buildFilterParams } from '../lib/filterParams';
+import { ExpenseList } from './ExpenseList';
+import { FilterChips } from './FilterChips';
+import { JournalFooter } from './JournalFooter';
+import { JournalListEnd } from './JournalListEnd';
+
+interface JournalScreenProps {
+  initialFilter: ExpenseFilter;
+}
+
+export function JournalScreen({ initialFilter }: JournalScreenProps): ReactNode {
+  const currency = useCurrencies().find(({ code }) => code === initialFilter.currencyCode);
+  return currency ? <Journal currency={currency} initialFilter={initialFilter} /> : <NotFoundScreen />;
+}
+
+function Journal({ currency, initialFilter }: JournalScreenProps & { currency: Currency }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { filter, typedQuery, setTypedQuery, updateFilter, clearFilter } = useJournalFilter(initialFilter);
+  const query = useJournal(filter);
+  const { summary } = query;
+
+  function addExpense(): void {
+    router.navigate({ pathname: '/expense/form', params: { currencyCode: currency.code } });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('journals.journalTitle', { currency: getCurrencyName(currency, language) })}
+        actions={<RoundButton icon="plus" label={t('common.addButton.expense.name')} onPress={addExpense} />}
+      />
+      <View style={styles.section}>
+        <SearchInput label={t('journals.search')} value={typedQuery} onChange={setTypedQuery} />
+        <FilterChips filter={filter} onChange={updateFilter} />
+      </View>
+      <ExpenseList
+        // The result of another filter starts at the top.
+        key={JSON.stringify(summary?.filter)}
+        query={query}
+        header={
+          summary?.correctedQuery ? (
+            <View style={styles.section}>
+              <Notice kind="info" message={t('journals.correctedSearch', { query: summary.correctedQuery })} />
+            </View>
+          ) : undefined
+        }
+        showVendorNames
+        renderEnd={(loadedSummary) => (
+          <JournalListEnd
+            summary={loadedSummary}
+            onAddExpense={addExpense}
+            onClearRange={() => updateFilter({ range: null })}
+            onClearFilter={clearFilter}
+          />
+        )}
+      />
+      {summary && (
+        <JournalFooter
+          summary={summary}
+          onExport={() => router.navigate({ pathname: '/expense-report', params: buildFilterParams(summary.filter) })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { ...contentColumn, gap: spacing.xs, paddingTop: spacing.xs } });
