@@ -18,6 +18,6 @@ export interface Printer {
    * It never settles if the system kills the renderer, so the caller needs a timeout.
    */
   createPdf(html: string, fileName: string): Promise<void>;
-  /** Opens the print dialog for a PDF from `createPdf`. It resolves when the dialog closes, printed or cancelled. */
+  /** Opens the print dialog for a PDF from `createPdf`. It resolves alike when printed or cancelled. */
   printPdf(fileName: string): Promise<void>;
 }

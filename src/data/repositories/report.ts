@@ -1,4 +1,4 @@
-import { and, count, eq, isNotNull, lte, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, lte } from 'drizzle-orm';
 
 import type { DateRange } from '@/src/shared/lib/isoDate';
 import { sumAmounts } from '@/src/shared/lib/money';
@@ -7,9 +7,9 @@ import type { Database, Orm } from '../database';
 import { buildAmountSum, getInsertionOrder, isInRange } from '../expressions';
 import type { Account, Currency, Vendor } from '../records';
 import { requireRow } from '../ruleError';
-import { accounts, entries, expenses } from '../schema';
+import { accounts, entries, expenses, vendors } from '../schema';
 import { selectCurrency } from './currencies';
-import { type ExpenseTotal, selectSpending, type Spending } from './spending';
+import { type ExpenseTotal, selectPeriodSpending, type Spending } from './spending';
 import { type Movement, selectOpeningBalance } from './statement';
 import { selectVendors } from './vendors';
 
@@ -51,7 +51,7 @@ export interface Report {
   /** The vendors that have expenses, largest total first. */
   vendors: VendorSpending[];
   spendingWithoutVendor: ExpenseTotal | null;
-  /** Every account opened by the end of `range`, archived ones included. */
+  /** Every account opened by the end of `range`, with the archived ones last. */
   accounts: AccountMovement[];
 }
 
@@ -77,23 +77,36 @@ async function selectAccountMovement(orm: Orm, account: Account, range: DateRang
 
 async function selectVendorSpending(
   orm: Orm,
-  condition: SQL | undefined,
-): Promise<Pick<Report, 'vendors' | 'spendingWithoutVendor'>> {
+  currencyCode: string,
+  range: DateRange | null,
+): Promise<VendorSpending[]> {
+  // Listing the ids makes SQLite read `expenses_by_vendor` one vendor at a time, which needs no sort.
+  const vendorIds = orm.select({ id: vendors.id }).from(vendors);
   const rows = await orm
     .select({ vendorId: expenses.vendorId, total: buildAmountSum(expenses.amount), expenseCount: count() })
     .from(expenses)
-    .where(condition)
+    .where(
+      and(
+        inArray(expenses.vendorId, vendorIds),
+        eq(expenses.currencyCode, currencyCode),
+        isInRange(expenses.date, range),
+      ),
+    )
     .groupBy(expenses.vendorId);
   const totalsByVendorId = new Map(rows.map(({ vendorId, ...totals }) => [vendorId, totals]));
 
-  const vendors = (await selectVendors(orm)).flatMap((vendor) => {
-    const totals = totalsByVendorId.get(vendor.id);
-    return totals ? [{ vendor, ...totals }] : [];
-  });
-  return {
-    vendors: vendors.sort((left, right) => right.total - left.total),
-    spendingWithoutVendor: totalsByVendorId.get(null) ?? null,
-  };
+  return (await selectVendors(orm))
+    .flatMap((vendor) => {
+      const totals = totalsByVendorId.get(vendor.id);
+      return totals ? [{ vendor, ...totals }] : [];
+    })
+    .sort((left, right) => right.total - left.total);
+}
+
+function getSpendingWithoutVendor(spending: Spending, vendorSpending: VendorSpending[]): ExpenseTotal | null {
+  const total = vendorSpending.reduce((remainder, row) => remainder - row.total, spending.total);
+  const expenseCount = vendorSpending.reduce((remainder, row) => remainder - row.expenseCount, spending.expenseCount);
+  return expenseCount > 0 ? { total, expenseCount } : null;
 }
 
 function buildCashFlow(movements: AccountMovement[], spending: Spending, range: DateRange | null): CashFlow {
@@ -120,18 +133,19 @@ export function getReport(database: Database, currencyCode: string, range: DateR
       .select()
       .from(accounts)
       .where(and(eq(accounts.currencyCode, currencyCode), range ? lte(accounts.openingDate, range.end) : undefined))
-      .orderBy(getInsertionOrder(accounts));
+      .orderBy(accounts.archived, getInsertionOrder(accounts));
     const movements: AccountMovement[] = [];
     for (const account of openedAccounts) movements.push(await selectAccountMovement(orm, account, range));
 
-    const isReportedExpense = and(eq(expenses.currencyCode, currencyCode), isInRange(expenses.date, range));
-    const spending = await selectSpending(orm, isReportedExpense);
+    const spending = await selectPeriodSpending(orm, currencyCode, range);
+    const vendorSpending = await selectVendorSpending(orm, currencyCode, range);
     return {
       currency: await selectCurrency(orm, currencyCode),
       range,
       cashFlow: buildCashFlow(movements, spending, range),
       spending,
-      ...(await selectVendorSpending(orm, isReportedExpense)),
+      vendors: vendorSpending,
+      spendingWithoutVendor: getSpendingWithoutVendor(spending, vendorSpending),
       accounts: movements,
     };
   });

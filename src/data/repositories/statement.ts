@@ -103,7 +103,7 @@ function buildPart(ledgerRows: LedgerRow[], offset: number, openingBalance: numb
   let balance = openingBalance;
   const rows = ledgerRows.map((row) => {
     balance = checkSafeAmount(balance + getSignedAmount(row));
-    return { ...row, balance };
+    return Object.assign(row, { balance });
   });
   const sumKind = (kind: EntryKind): number => sumAmounts(rows.map((row) => (row.kind === kind ? row.amount : 0)));
   return {

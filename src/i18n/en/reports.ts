@@ -35,6 +35,10 @@ export const reports = {
     noEntries: 'No entries',
     noEntriesMessage: 'The balance did not change in this period. Choose another, or share this statement as it is.',
     openedOn: 'This account was opened on {{date}} with a balance of {{balance}}.',
+    transfers: {
+      deposit: 'Transfer from {{name, isolate}}',
+      withdrawal: 'Transfer to {{name, isolate}}',
+    },
     accountCaption: '{{type}} · {{currency}}',
     wholePeriod:
       'Whole period: opening balance {{openingBalance}}, deposits {{deposits}}, withdrawals {{withdrawals}}, closing balance {{closingBalance}}.',
@@ -64,7 +68,6 @@ export const reports = {
     byCategory: 'Spending by category',
     byVendor: 'Spending by vendor',
     byAccount: 'Accounts, transfers included',
-    movement: 'In\u00a0{{moneyIn}} · Out\u00a0{{moneyOut}}',
     withoutVendor: 'Without a vendor',
     showAllVendors: 'Show all vendors ({{count, digits}})',
     archivedAccount: '{{name, isolate}} (archived)',

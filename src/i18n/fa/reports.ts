@@ -37,6 +37,10 @@ export const reports: typeof english = {
     noEntries: 'معامله‌ای نیست',
     noEntriesMessage: 'بیلانس در این دوره تغییر نکرده است. دوره دیگری انتخاب کنید یا همین صورت حساب را شریک بسازید.',
     openedOn: 'این حساب در {{date}} با بیلانس {{balance}} افتتاح شده است.',
+    transfers: {
+      deposit: 'انتقال از {{name, isolate}}',
+      withdrawal: 'انتقال به {{name, isolate}}',
+    },
     accountCaption: '{{type}}، {{currency}}',
     wholePeriod:
       'تمام دوره: بیلانس ابتدایی {{openingBalance}}، دریافت‌ها {{deposits}}، برداشت‌ها {{withdrawals}}، بیلانس نهایی {{closingBalance}}',
@@ -66,7 +70,6 @@ export const reports: typeof english = {
     byCategory: 'مصارف به تفکیک کتگوری',
     byVendor: 'مصارف به تفکیک فروشنده',
     byAccount: 'حساب‌ها، به شمول انتقال‌ها',
-    movement: 'دریافت\u00a0{{moneyIn}}، پرداخت\u00a0{{moneyOut}}',
     withoutVendor: 'بدون فروشنده',
     showAllVendors: 'نمایش همه فروشنده‌ها ({{count, digits}})',
     archivedAccount: '{{name, isolate}} (آرشیف‌شده)',

@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { FONT_ASSETS } from '@/src/theme/fontAssets';
 import { fontFamilies } from '@/src/theme/typography';
@@ -10,28 +10,12 @@ import { PAPER, type Printer } from '../printer';
 import { expoFileStore } from './fileStore';
 
 const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
-const ANDROID_DIALOG_TIMEOUT_MS = 5000;
 
 async function readAssetAsBase64(assetId: number): Promise<string> {
   // In an Android release build `uri` is a resource name. `downloadAsync` copies that resource to a cache file.
   const { localUri } = await Asset.fromModule(assetId).downloadAsync();
   if (localUri === null) throw new Error(`asset must have a localUri, received null for assetId=${assetId}`);
   return new File(localUri).base64();
-}
-
-/** Resolves when the app returns to the foreground, or if it is still there after `timeoutMs`. */
-function waitForForegroundReturn(timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => {
-    const subscription = AppState.addEventListener('change', resolveIfActive);
-    const timeout = setTimeout(() => resolveIfActive(AppState.currentState), timeoutMs);
-
-    function resolveIfActive(state: string): void {
-      if (state !== 'active') return;
-      subscription.remove();
-      clearTimeout(timeout);
-      resolve();
-    }
-  });
 }
 
 function isCancellation(error: unknown): boolean {
@@ -67,7 +51,5 @@ export const expoPrinter: Printer = {
     } catch (error) {
       if (!isCancellation(error)) throw error;
     }
-    // Android resolves before its dialog covers the app. Returning now would let that pause lock the app.
-    if (Platform.OS === 'android') await waitForForegroundReturn(ANDROID_DIALOG_TIMEOUT_MS);
   },
 };

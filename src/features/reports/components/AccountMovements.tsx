@@ -1,66 +1,62 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import type { AccountMovement, Report } from '@/src/data/repositories/report';
+import type { Currency } from '@/src/data/records';
+import type { Report } from '@/src/data/repositories/report';
+import type { Movement } from '@/src/data/repositories/statement';
 import { AccountTile } from '@/src/features/accounts/components/AccountTile';
-import { useMoneyFormatter } from '@/src/shared/hooks/useMoneyFormatter';
-import { AppText } from '@/src/shared/ui/AppText';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { getBalanceColor, Money } from '@/src/shared/ui/Money';
 import { RowGroup } from '@/src/shared/ui/RowGroup';
+import { spacing } from '@/src/theme/tokens';
 
 import { buildPeriodParams } from '../lib/periodParams';
 
-/** Each account's money in, money out and closing balance. A row opens its statement for the same period. */
+/** A row opens the account's statement for the same period. */
 export function AccountMovements({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
-  const { formatFigure } = useMoneyFormatter();
   const { accounts, currency, range } = report;
-
-  function describeMovement({ deposits, withdrawals }: AccountMovement): string {
-    if (deposits === 0 && withdrawals === 0) return t('reports.statement.noEntries');
-    return t('reports.summary.movement', {
-      moneyIn: formatFigure(deposits, currency),
-      moneyOut: formatFigure(withdrawals, currency),
-    });
-  }
-
   return (
     <RowGroup>
-      {accounts.map((movement) => {
-        const { account, closingBalance } = movement;
-        return (
-          <ListRow
-            key={account.id}
-            title={account.name}
-            subtitle={describeMovement(movement)}
-            leading={<AccountTile type={account.type} />}
-            trailing={
-              <>
-                <Money
-                  amount={closingBalance}
-                  currency={currency}
-                  color={getBalanceColor(closingBalance)}
-                  showUnit={false}
-                />
-                {account.archived && (
-                  <AppText variant="caption" color="secondaryText">
-                    {t('common.archived')}
-                  </AppText>
-                )}
-              </>
-            }
-            showChevron
-            onPress={() =>
-              router.navigate({
-                pathname: '/statement',
-                params: { accountId: account.id, ...buildPeriodParams(range) },
-              })
-            }
-          />
-        );
-      })}
+      {accounts.map(({ account, ...movement }) => (
+        <ListRow
+          key={account.id}
+          title={account.name}
+          subtitle={t(account.archived ? 'common.archived' : `accounts.types.${account.type}`)}
+          leading={<AccountTile type={account.type} />}
+          trailing={<MovementFigures movement={movement} currency={currency} />}
+          onPress={() =>
+            router.navigate({ pathname: '/statement', params: { accountId: account.id, ...buildPeriodParams(range) } })
+          }
+        />
+      ))}
     </RowGroup>
   );
 }
+
+/** The closing balance, above the money in and the money out. */
+function MovementFigures({ movement, currency }: { movement: Movement; currency: Currency }): ReactNode {
+  const { deposits, withdrawals, closingBalance } = movement;
+  const figureProps = { currency, showUnit: false };
+  return (
+    <>
+      <Money {...figureProps} amount={closingBalance} color={getBalanceColor(closingBalance)} />
+      <View style={styles.changes}>
+        {deposits > 0 && <Money {...figureProps} amount={deposits} variant="caption" color="positive" showPlusSign />}
+        {withdrawals > 0 && <Money {...figureProps} amount={-withdrawals} variant="caption" color="secondaryText" />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  changes: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+});

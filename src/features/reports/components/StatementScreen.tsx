@@ -29,7 +29,8 @@ export function StatementScreen({ accountId, initialRange }: StatementScreenProp
       <QueryContent query={query} placeholder={<ReportPlaceholder />}>
         {(statement) => (
           <>
-            <StatementPreview statement={statement} onSelectPart={selectPart} />
+            {/* The key starts each period at the top of its list. */}
+            <StatementPreview key={JSON.stringify(statement.range)} statement={statement} onSelectPart={selectPart} />
             <ExportFooter buildDocument={(context) => buildStatementDocument(statement, context)} />
           </>
         )}

@@ -11,12 +11,8 @@ import { formatPartLabel, formatPartRows, getPartPosition, type PartPosition } f
 import type { DocumentContext, DocumentTable, PdfDocument, TableRow } from './pdf/pdfDocument';
 import { buildCategoryTable } from './spendingTable';
 
-/** The rows are those of one part. `spending` covers everything that `filter` matches. */
 export interface ExpenseReport extends JournalExport {
   filter: ExpenseFilter;
-  offset: number;
-  /** The total of the `offset` expenses before `rows`. */
-  precedingTotal: number;
 }
 
 /** Returns one line for each filter that is applied, apart from the range. */

@@ -1,5 +1,4 @@
 import type { Statement, StatementRow } from '@/src/data/repositories/statement';
-import { getEntryDescription } from '@/src/features/accounts/lib/entryDescription';
 import { isolateText, joinCaptionParts } from '@/src/shared/lib/direction';
 import { formatAmount } from '@/src/shared/lib/money';
 import { getCategoryName } from '@/src/shared/lib/recordNames';
@@ -10,14 +9,17 @@ import type { DocumentContext, PdfDocument, TableRow } from './pdf/pdfDocument';
 import { formatAccountCaption, getBalanceLabels, getOpeningNote } from './statementText';
 
 /** Describes an entry in one phrase: `Cooking oil (Stock)`, `Transfer to Bank (for rent)` or `Daily sales`. */
-function describeEntry(row: StatementRow, context: DocumentContext): string {
-  const { language } = context;
-  const { title } = getEntryDescription(row, context);
+function describeEntry(row: StatementRow, { language, t }: DocumentContext): string {
   const note = isolateText(row.note, language);
-  if (row.otherAccountName !== null) return note ? `${title} (${note})` : title;
-  if (row.category !== null && note)
-    return `${note} (${isolateText(getCategoryName(row.category, language), language)})`;
-  return isolateText(title, language);
+  if (row.otherAccountName !== null) {
+    const transfer = t(`reports.statement.transfers.${row.kind}`, { name: row.otherAccountName });
+    return note ? `${transfer} (${note})` : transfer;
+  }
+  if (row.category !== null) {
+    const categoryName = isolateText(getCategoryName(row.category, language), language);
+    return note ? `${note} (${categoryName})` : categoryName;
+  }
+  return note || t(`entries.kinds.${row.kind}`);
 }
 
 function buildEntryRow(row: StatementRow, context: DocumentContext): TableRow {

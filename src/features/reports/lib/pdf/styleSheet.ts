@@ -17,7 +17,8 @@ function renderFontFace(base64: string, weight: number): Markup {
  * both directions, so that units stand under units.
  */
 export function renderStyleSheet({ fonts, cssPageMargin }: PrintSetup): Markup {
-  const { text, secondaryText, primary, border } = COLORS.light;
+  // The screen's border colour is too pale for a black and white printer.
+  const { text, secondaryText, primary, onBrandSecondary: border } = COLORS.light;
   return markup`<style>
     ${renderFontFace(fonts.medium, 400)}
     ${renderFontFace(fonts.bold, 700)}

@@ -9,6 +9,9 @@ const FIGURE_CHARACTER_WIDTH = 0.64;
 /** The text columns keep at least this width. A table of very large amounts takes a smaller font instead. */
 const MIN_TEXT_WIDTH = 170;
 
+/** In characters. Columns of small amounts would otherwise crowd together. */
+const MIN_FIGURE_LENGTH = 9;
+
 const ROW_BORDER_WIDTH = 1;
 
 export interface ColumnLayout extends TableColumn {
@@ -36,7 +39,7 @@ function layOutColumns(columns: TableColumn[], rows: TableRow<string>[]): Pick<T
   const demands = columns.map((column, index) => {
     if (column.type === 'text') return { column, relativeWidth: 0, flex: column.flex ?? 1 };
     const maxLength = rows.reduce((max, row) => Math.max(max, row.cells[index]?.length ?? 0), column.heading.length);
-    return { column, relativeWidth: maxLength * FIGURE_CHARACTER_WIDTH, flex: 0 };
+    return { column, relativeWidth: Math.max(maxLength, MIN_FIGURE_LENGTH) * FIGURE_CHARACTER_WIDTH, flex: 0 };
   });
 
   const availableWidth = PAGE.width - columns.length * 2 * TABLE.cellPaddingX;

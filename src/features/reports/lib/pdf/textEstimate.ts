@@ -1,40 +1,50 @@
 // Android prints with JavaScript off, so text cannot be measured. These estimates err towards too much space.
 
-/** As a fraction of the font size. English and Dari prose both average about 0.47. */
+// Advance widths in Vazirmatn, as fractions of the font size, rounded up.
 const CHARACTER_WIDTH = 0.58;
+const SPACE_WIDTH = 0.27;
 
-/** Capitals, the widest letters and signs, and other scripts. The bidi and joining controls have no width. */
-const WIDE_CHARACTER_PATTERN = /[A-Zmw@%سشصضطظ]|[^ -~\u0600-\u06ff\u200c-\u200f\u2066-\u2069]/g;
+/** The characters that differ from `CHARACTER_WIDTH`. A Dari letter is widest at the end of a word. */
+const WIDTH_CORRECTIONS = [
+  { pattern: /[fijlt.,اآ]|[بپتثنیل](?=\p{L})/gu, correction: -0.2 },
+  { pattern: /[۰-۹جچحخ]|[نیقلعغم](?!\p{L})/gu, correction: 0.14 },
+  { pattern: /[A-Zmw@%&#~سشصضطظ]/g, correction: 0.32 },
+  { pattern: /[بپتثفکگسشصض](?!\p{L})/gu, correction: 0.38 },
+  // Other scripts and emoji come from a system font.
+  { pattern: /[^ -~\u0600-\u06ff\p{Cf}]/gu, correction: 0.6 },
+];
 
 export interface TextMetrics {
   fontSize: number;
   lineHeight: number;
 }
 
-/** Returns the length of `word`, in which a wide character counts twice. */
-function getWeightedLength(word: string): number {
-  return word.length + (word.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
+function estimateWordWidth(word: string): number {
+  return WIDTH_CORRECTIONS.reduce(
+    (width, { pattern, correction }) => width + (word.match(pattern)?.length ?? 0) * correction,
+    word.length * CHARACTER_WIDTH,
+  );
 }
 
-/** Counts lines as a browser wraps them: at a space, or inside a word that is longer than a line. */
-export function estimateLineCount(text: string, charactersPerLine: number): number {
+/** Counts lines as a browser wraps them: at a space, or inside a word that is wider than a line. */
+function estimateLineCount(text: string, lineWidth: number): number {
   let lineCount = 1;
-  let lineLength = 0;
+  let usedWidth = 0;
   for (const word of text.split(' ')) {
-    const wordLength = getWeightedLength(word);
-    if (lineLength > 0 && lineLength + wordLength > charactersPerLine) {
+    const wordWidth = estimateWordWidth(word);
+    if (usedWidth > 0 && usedWidth + wordWidth > lineWidth) {
       lineCount += 1;
-      lineLength = 0;
+      usedWidth = 0;
     }
-    const breakCount = Math.max(0, Math.ceil(wordLength / charactersPerLine) - 1);
+    const breakCount = Math.max(0, Math.ceil(wordWidth / lineWidth) - 1);
     lineCount += breakCount;
-    lineLength += wordLength - breakCount * charactersPerLine + 1;
+    usedWidth += wordWidth - breakCount * lineWidth + SPACE_WIDTH;
   }
   return lineCount;
 }
 
 /** Returns the height in CSS pixels that `text` needs in a box of `width`. */
 export function estimateTextHeight(text: string, width: number, { fontSize, lineHeight }: TextMetrics): number {
-  const charactersPerLine = Math.max(1, Math.floor(width / (fontSize * CHARACTER_WIDTH)));
-  return estimateLineCount(text, charactersPerLine) * lineHeight;
+  // A line that breaks inside a word leaves up to one character unused.
+  return estimateLineCount(text, width / fontSize - CHARACTER_WIDTH) * lineHeight;
 }
