@@ -1,14 +1,21 @@
 import type { Documents } from '@/src/services/documents';
 import type { FileStore } from '@/src/services/fileStore';
 
-import { chooseFile } from './fileDialogs';
+import { chooseFile, downloadFile } from './fileDialogs';
 
 export function createBrowserDocuments(files: FileStore): Documents {
   return {
-    async importFile(fileName) {
+    async pickFile() {
       const file = await chooseFile('');
-      if (file) await files.temporary.write(fileName, new Uint8Array(await file.arrayBuffer()));
-      return file !== null;
+      if (!file) return null;
+      return {
+        size: file.size,
+        importFile: async (fileName) => files.temporary.write(fileName, new Uint8Array(await file.arrayBuffer())),
+      };
     },
+    // The browser's download directory stands in for the one that a user picks.
+    pickDirectory: async () => ({
+      saveFile: async (fileName) => downloadFile(fileName, await files.temporary.read(fileName)),
+    }),
   };
 }
