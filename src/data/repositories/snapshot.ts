@@ -1,5 +1,5 @@
-// Reads and replaces the books as a whole. Rows cross the driver as one JSON text a batch, which is several times
-// faster than converting each value, and bounds the memory in use.
+// Reads and replaces the books as a whole. Rows cross the driver as one JSON text a batch, which avoids a native
+// conversion for each value and bounds the memory in use.
 import { getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
@@ -23,6 +23,15 @@ export interface BooksRecords {
 
 export type TableName = keyof BooksRecords;
 
+export interface RowBatch {
+  table: TableName;
+  /** The record's field names, in the order of each row's values. */
+  columns: string[];
+  /** A JSON array that holds one array of values for each row. */
+  rowsJson: string;
+  rowCount: number;
+}
+
 /** Calls `insertRecords` once with all records, or once for each batch. */
 export type RecordSource = (insertRecords: (records: BooksRecords) => Promise<void>) => Promise<unknown>;
 
@@ -40,13 +49,51 @@ const TABLES: Record<TableName, SQLiteTable> = {
 const TABLE_NAMES = Object.keys(TABLES) as TableName[];
 const BATCH_SIZE = 1000;
 
-async function insertRows(orm: Orm, table: SQLiteTable, rows: object[]): Promise<void> {
-  const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([, column]) => sql.identifier(column.name));
-  const values = columns.map(([key]) => sql`value ->> ${`$.${key}`}`);
-  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-    const json = JSON.stringify(rows.slice(start, start + BATCH_SIZE));
-    await orm.run(sql`insert into ${table} ${names} select ${sql.join(values, sql`, `)} from json_each(${json})`);
+/** Returns the photo file names that vendors and receipts reference. */
+export async function selectPhotoPaths(orm: Orm): Promise<string[]> {
+  const photos = await orm
+    .select({ path: sql<string>`${vendors.photoPath}` })
+    .from(vendors)
+    .where(isNotNull(vendors.photoPath))
+    .unionAll(orm.select({ path: receiptPhotos.path }).from(receiptPhotos));
+  return photos.map((photo) => photo.path);
+}
+
+/** Passes every row of every table to `handleBatch`, in insertion order. */
+export async function scanBooks(orm: Orm, handleBatch: (batch: RowBatch) => Promise<void>): Promise<void> {
+  for (const table of TABLE_NAMES) {
+    const fields = Object.entries(getTableColumns(TABLES[table])).filter(
+      ([, column]) => column !== expenses.searchText,
+    );
+    const columns = fields.map(([fieldName]) => fieldName);
+    const values = fields.map(([, { name, dataType }]) =>
+      dataType === 'boolean' ? sql`json(iif(${sql.identifier(name)}, 'true', 'false'))` : sql.identifier(name),
+    );
+
+    let cursor = 0;
+    for (;;) {
+      const [batch] = await orm.values<[string, number, number]>(sql`
+        select json_group_array(json_array${values}), count(*), max(row_id)
+        from (select rowid as row_id, * from ${TABLES[table]} where rowid > ${cursor} order by rowid limit ${BATCH_SIZE})
+        having count(*) > 0`);
+      if (!batch) break;
+      const [rowsJson, rowCount, lastRowId] = batch;
+      await handleBatch({ table, columns, rowsJson, rowCount });
+      cursor = lastRowId;
+    }
+  }
+}
+
+async function insertRows(orm: Orm, table: SQLiteTable, records: Record<string, unknown>[]): Promise<void> {
+  const fields = Object.entries(getTableColumns(table));
+  const names = fields.map(([, column]) => sql.identifier(column.name));
+  const values = sql.raw(fields.map((_, index) => `record ->> ${index}`).join(', '));
+  for (let start = 0; start < records.length; start += BATCH_SIZE) {
+    const rows = records.slice(start, start + BATCH_SIZE).map((record) => fields.map(([key]) => record[key]));
+    // Without `materialized`, SQLite would serialize and parse each record again for every column.
+    await orm.run(sql`
+      with batch as materialized (select jsonb(value) as record from json_each(${JSON.stringify(rows)}))
+      insert into ${table} ${names} select ${values} from batch`);
   }
 }
 
@@ -55,7 +102,7 @@ async function insertRecords(orm: Orm, records: BooksRecords): Promise<void> {
     ...records,
     expenses: records.expenses.map((expense) => ({ ...expense, searchText: buildSearchText(expense.description) })),
   };
-  for (const tableName of TABLE_NAMES) await insertRows(orm, TABLES[tableName], rows[tableName]);
+  for (const table of TABLE_NAMES) await insertRows(orm, TABLES[table], rows[table]);
 }
 
 /**
@@ -68,16 +115,10 @@ export function replaceBooks(
   settingsChanges: Partial<Settings> = {},
 ): Promise<void> {
   return database.write(async ({ orm, deletePhotosAfterCommit }) => {
-    const photos = await orm
-      .select({ path: sql<string>`${vendors.photoPath}` })
-      .from(vendors)
-      .where(isNotNull(vendors.photoPath))
-      .unionAll(orm.select({ path: receiptPhotos.path }).from(receiptPhotos));
-    deletePhotosAfterCommit(photos.map((photo) => photo.path));
-
+    deletePhotosAfterCommit(await selectPhotoPaths(orm));
     // Currencies and accounts reference each other. SQLite resets this pragma when the transaction ends.
     await orm.run(sql`pragma defer_foreign_keys = on`);
-    for (const tableName of TABLE_NAMES.toReversed()) await orm.delete(TABLES[tableName]);
+    for (const table of TABLE_NAMES.toReversed()) await orm.delete(TABLES[table]);
     await source((records) => insertRecords(orm, records));
     // A saved draft names records and photos of the previous books.
     await orm.update(settings).set({ ...settingsChanges, formDraft: null });
