@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RecordCounts } from '@/src/data/repositories/backups';
+import { SettingsRow } from '@/src/features/settings/components/SettingsRow';
+import { useSettings } from '@/src/providers/BooksContext';
+import { MessageState } from '@/src/shared/feedback/MessageState';
+import { Notice } from '@/src/shared/feedback/Notice';
+import { Columns } from '@/src/shared/layout/Columns';
+import { ScreenFooter } from '@/src/shared/layout/ScreenFooter';
+import { ScrollContent } from '@/src/shared/layout/ScrollContent';
+import { Button } from '@/src/shared/ui/Button';
+import { RowGroup } from '@/src/shared/ui/RowGroup';
+
+import type { TaskName } from '../hooks/backupTasks';
+import { hasUserData } from '../lib/backupStatus';
+import { BackupStatusCard } from './BackupStatusCard';
+
+interface BackupOverviewProps {
+  counts: RecordCounts;
+  onStartTask(taskName: TaskName): void;
+}
+
+export function BackupOverview({ counts, onStartTask }: BackupOverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const settings = useSettings();
+
+  if (!hasUserData(counts, settings)) {
+    return (
+      <ScrollContent>
+        <MessageState icon="backup-restore" title={t('backup.empty.title')} message={t('backup.empty.message')}>
+          <Button icon="folder-open-outline" label={t('backup.empty.action')} onPress={() => onStartTask('restore')} />
+        </MessageState>
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        <BackupStatusCard counts={counts} />
+        <Notice kind="info" message={t('backup.contentNotice')} />
+        <Notice kind="warning" message={t('backup.privacyNotice')} />
+        <RowGroup>
+          <SettingsRow
+            icon="backup-restore"
+            title={t('backup.restore')}
+            subtitle={t('backup.restoreHint')}
+            onPress={() => onStartTask('restore')}
+          />
+        </RowGroup>
+      </ScrollContent>
+      <ScreenFooter>
+        <Columns minWidth={150}>
+          <Button icon="share-variant-outline" label={t('backup.share')} onPress={() => onStartTask('share')} />
+          <Button
+            variant="secondary"
+            icon="tray-arrow-down"
+            label={t('backup.save')}
+            onPress={() => onStartTask('save')}
+          />
+        </Columns>
+      </ScreenFooter>
+    </>
+  );
+}
