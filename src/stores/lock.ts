@@ -1,9 +1,6 @@
 import { create } from 'zustand';
 
-import type { Services } from '@/src/services/services';
-
-import { getNextLockState, type LockEvent, type LockState } from './lockMachine';
-import { isSystemUiOpen } from './systemUi';
+import { getNextLockState, type LockEnvironment, type LockEvent, type LockState } from './lockMachine';
 
 export type LockStatus = LockState['status'];
 
@@ -23,12 +20,7 @@ export function isContentHidden(): boolean {
   return status === 'locked' || status === 'covered';
 }
 
-export function dispatchLockEvent(event: LockEvent, { clock, lifecycle }: Pick<Services, 'clock' | 'lifecycle'>): void {
-  const environment = {
-    now: clock.getCurrentTime().getTime(),
-    lifecycleState: lifecycle.getState(),
-    isSystemUiOpen: isSystemUiOpen(),
-  };
+export function updateLockState(event: LockEvent, environment: LockEnvironment): void {
   useLockStore.setState((state) => getNextLockState(state, event, environment), true);
 }
 

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { isContentHidden, runWhenUnlocked } from './lock';
+
 const useSystemUiStore = create(() => ({ openCount: 0 }));
 
 /** Returns true while a system screen that the app itself opened is showing. */
@@ -19,6 +21,8 @@ export function subscribeToSystemUiRequests(listener: () => void): () => void {
  * Android reports each as a move to the background, which would otherwise lock the app.
  */
 export async function trackSystemUi<Result>(operation: () => Promise<Result>): Promise<Result> {
+  // A PDF or a backup can become ready under the lock, and its share sheet would open above it.
+  if (isContentHidden()) await new Promise<void>((resolve) => runWhenUnlocked(resolve));
   useSystemUiStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
   try {
     return await operation();

@@ -54,6 +54,17 @@ test('does not lock for a system dialog that appears after its call has resolved
   expect(screen.getByLabelText('Amount')).toBeVisible();
 });
 
+test('opens a share sheet that became ready under the lock only after unlocking', async () => {
+  const { leaveAndReturn } = await openEntryForm();
+  const openShareSheet = jest.fn(async () => {});
+  await leaveAndReturn();
+  void trackSystemUi(openShareSheet);
+  await flushUpdates();
+  expect(openShareSheet).not.toHaveBeenCalled();
+  await enterPasscode(PASSCODE);
+  expect(openShareSheet).toHaveBeenCalledTimes(1);
+});
+
 test('keeps the input of a form until after unlocking', async () => {
   const { leaveAndReturn } = await openEntryForm();
   await fillField('Note', 'Flour, 3 sacks');

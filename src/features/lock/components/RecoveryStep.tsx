@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/src/providers/ServicesContext';
 import { Button } from '@/src/shared/ui/Button';
-import { trackSystemUi } from '@/src/stores/systemUi';
 
 import { LockMessage } from './LockMessage';
 
@@ -14,7 +13,7 @@ export function RecoveryStep({ onConfirmed }: { onConfirmed(): void }): ReactNod
 
   async function confirmOwner(): Promise<void> {
     const prompt = { title: t('lock.recovery.prompt'), cancelLabel: t('common.cancel') };
-    const result = await trackSystemUi(() => biometrics.confirmScreenLock(prompt));
+    const result = await biometrics.confirmScreenLock(prompt);
     if (result === 'confirmed' || result === 'notSet') onConfirmed();
   }
 
