@@ -32,7 +32,7 @@ export function ChartBar({ bar, label, isSelected, onPress }: ChartBarProps): Re
   return (
     <Touchable role="radio" aria-checked={isSelected} aria-label={label} style={styles.column} onPress={onPress}>
       <View style={[styles.plot, !isSelected && styles.unselectedPlot]}>
-        {bar.height > 0 && <GrowingStack bar={bar} />}
+        {bar.height > 0 ? <GrowingStack bar={bar} /> : <View style={styles.emptyBar} />}
       </View>
       <View style={[styles.monthPill, isSelected && styles.selectedMonthPill]}>
         <AppText
@@ -56,8 +56,8 @@ function GrowingStack({ bar }: { bar: BarLayout }): ReactNode {
   const colors = useColors();
   const scale = useSharedValue(useReducedMotion() ? 1 : 0);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: scale.get() }] }));
-  // A separator would cover a thinner segment entirely.
-  const separatedSegments = bar.segments.filter(({ y, height }) => Math.min(y, height) > SEPARATOR_WIDTH);
+  // A separator would cover most of a thinner segment.
+  const separatedSegments = bar.segments.filter(({ y, height }) => Math.min(y, height) > 2 * SEPARATOR_WIDTH);
 
   useEffect(() => {
     scale.set(withTiming(1, { duration: durations.long }));
@@ -90,6 +90,7 @@ const useStyles = defineStyles((colors) => ({
   plot: { height: PLOT_HEIGHT, justifyContent: 'flex-end', pointerEvents: 'none' },
   unselectedPlot: { opacity: UNSELECTED_OPACITY },
   stack: { overflow: 'hidden', borderTopStartRadius: 7, borderTopEndRadius: 7, transformOrigin: 'bottom' },
+  emptyBar: { width: BAR_WIDTH, height: 3, borderRadius: radii.pill, backgroundColor: colors.border },
   monthPill: {
     width: '100%',
     maxWidth: sizes.touchTarget,
