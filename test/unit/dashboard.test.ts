@@ -74,11 +74,9 @@ describe('buildBarLayouts', () => {
   const buildMonth = (totalsByCategoryId: Record<string, number>): MonthSpending => ({
     month: { calendar: 'gregorian', year: 2027, month: 1 },
     total: sumAmounts(Object.values(totalsByCategoryId)),
-    expenseCount: Object.keys(totalsByCategoryId).length,
     categories: Object.entries(totalsByCategoryId).map(([id, total]) => ({
       category: { id, name: id, color: '#3B7DDD', icon: 'sheep', presetKey: null, archived: false },
       total,
-      expenseCount: 1,
     })),
   });
 

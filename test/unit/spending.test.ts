@@ -59,11 +59,25 @@ describe('getMonthlySpending', () => {
     expect(results.map((result) => result.total)).toEqual(expectedTotals);
   });
 
+  test('ranks the categories of one currency, archived ones included', async () => {
+    const { database, addCategory, addExpense } = await createTestBooks();
+    const rentId = await addCategory('Rent');
+    await addExpense({ amount: 100 });
+    await addExpense({ amount: 900, categoryId: rentId });
+    await addExpense({ amount: 7, currencyCode: 'USD' });
+    await setCategoryArchived(database, rentId, true);
+    const [, january] = await getMonthlySpending(database, 'AFN', DECEMBER_AND_JANUARY);
+    expect(january?.categories).toMatchObject([
+      { category: { name: 'Rent' }, total: 900 },
+      { category: { name: 'General' }, total: 100 },
+    ]);
+  });
+
   test('returns a zero for a month without expenses', async () => {
     const { database, addExpense } = await createTestBooks();
     await addExpense();
     const [december] = await getMonthlySpending(database, 'AFN', DECEMBER_AND_JANUARY);
-    expect(december).toEqual({ month: buildMonth(2026, 12), total: 0, expenseCount: 0, categories: [] });
+    expect(december).toEqual({ month: buildMonth(2026, 12), total: 0, categories: [] });
   });
 });
 

@@ -2,10 +2,10 @@ import { and, count, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { type CalendarMonth, getMonthRange } from '@/src/shared/lib/calendar';
 import type { DateRange } from '@/src/shared/lib/isoDate';
-import { sumAmounts } from '@/src/shared/lib/money';
+import { checkSafeAmount, sumAmounts } from '@/src/shared/lib/money';
 
 import type { Database, Orm } from '../database';
-import { buildAmountSum, hasRows, isInRange } from '../expressions';
+import { buildAmountSum, getInsertionOrder, hasRows, isInRange } from '../expressions';
 import type { Category } from '../records';
 import { categories, expenses } from '../schema';
 import { selectCategories } from './categories';
@@ -15,84 +15,96 @@ export interface ExpenseTotal {
   expenseCount: number;
 }
 
-export interface CategorySpending extends ExpenseTotal {
+interface CategoryTotal {
   category: Category;
+  total: number;
 }
+
+export type CategorySpending = CategoryTotal & ExpenseTotal;
 
 export interface Spending extends ExpenseTotal {
   /** The categories that have expenses, largest total first. */
   categories: CategorySpending[];
 }
 
-export interface MonthSpending extends Spending {
+export interface MonthSpending {
   month: CalendarMonth;
+  total: number;
+  /** The categories that have expenses, largest total first. */
+  categories: CategoryTotal[];
 }
 
-interface CategoryTotalRow extends ExpenseTotal {
-  categoryId: string;
+function rankByTotal<Row extends CategoryTotal>(rows: Row[]): Row[] {
+  return rows.filter((row) => row.total > 0).sort((left, right) => right.total - left.total);
 }
 
-const categoryTotalColumns = {
-  categoryId: expenses.categoryId,
-  total: buildAmountSum(expenses.amount),
-  expenseCount: count(),
-};
+/** Totals the expenses that meet `condition`, overall and by category. Archived categories count. */
+export async function selectSpending(orm: Orm, condition: SQL | undefined): Promise<Spending> {
+  const rows = await orm
+    .select({ categoryId: expenses.categoryId, total: buildAmountSum(expenses.amount), expenseCount: count() })
+    .from(expenses)
+    .where(condition)
+    .groupBy(expenses.categoryId);
 
-function buildSpending(rows: CategoryTotalRow[], allCategories: Category[]): Spending {
-  const categoryTotals = allCategories.flatMap((category) => {
+  const categoryTotals = (await selectCategories(orm)).flatMap((category) => {
     const row = rows.find(({ categoryId }) => categoryId === category.id);
     return row ? [{ category, total: row.total, expenseCount: row.expenseCount }] : [];
   });
   return {
     total: sumAmounts(rows.map((row) => row.total)),
     expenseCount: rows.reduce((sum, row) => sum + row.expenseCount, 0),
-    categories: categoryTotals.sort((left, right) => right.total - left.total),
+    categories: rankByTotal(categoryTotals),
   };
 }
 
-function buildPeriodCondition(orm: Orm, currencyCode: string, range: DateRange | null): SQL | undefined {
+function isInPeriod(currencyCode: string, range: DateRange | null): SQL | undefined {
+  return and(eq(expenses.currencyCode, currencyCode), isInRange(expenses.date, range));
+}
+
+/** Totals one currency's expenses in `range`, overall and by category. */
+export function selectPeriodSpending(orm: Orm, currencyCode: string, range: DateRange | null): Promise<Spending> {
   // Always true. It makes SQLite read `expenses_by_category` one category at a time, which needs no sort.
   const isInAnyCategory = inArray(expenses.categoryId, orm.select({ id: categories.id }).from(categories));
-  return and(isInAnyCategory, eq(expenses.currencyCode, currencyCode), isInRange(expenses.date, range));
-}
-
-/** Totals the expenses that meet `condition`, overall and by category. Archived categories count. */
-export async function selectSpending(orm: Orm, condition: SQL | undefined): Promise<Spending> {
-  const rows = await orm.select(categoryTotalColumns).from(expenses).where(condition).groupBy(expenses.categoryId);
-  return buildSpending(rows, await selectCategories(orm));
-}
-
-/** Totals one currency's expenses in `range`. For this condition it is several times faster than `selectSpending`. */
-export function selectPeriodSpending(orm: Orm, currencyCode: string, range: DateRange | null): Promise<Spending> {
-  return selectSpending(orm, buildPeriodCondition(orm, currencyCode, range));
+  return selectSpending(orm, and(isInAnyCategory, isInPeriod(currencyCode, range)));
 }
 
 export function getSpending(database: Database, currencyCode: string, range: DateRange | null): Promise<Spending> {
   return database.read((orm) => selectPeriodSpending(orm, currencyCode, range));
 }
 
-/** Returns one result for each of `months`, in the same order. `months` must not be empty. */
-export function getMonthlySpending(
+/** A subquery for one row of `categories`. It reads one contiguous range of `expenses_by_category`. */
+function buildCategoryMonthTotal(orm: Orm, currencyCode: string, month: CalendarMonth): SQL<number> {
+  const subquery = orm
+    .select({ total: buildAmountSum(expenses.amount) })
+    .from(expenses)
+    .where(and(eq(expenses.categoryId, categories.id), isInPeriod(currencyCode, getMonthRange(month))));
+  return sql`${subquery}`.mapWith(checkSafeAmount);
+}
+
+/** Returns one result for each of `months`, in the same order. Archived categories count. */
+export async function getMonthlySpending(
   database: Database,
   currencyCode: string,
   months: CalendarMonth[],
 ): Promise<MonthSpending[]> {
-  return database.read(async (orm) => {
-    const monthQueries = months.map((month, monthIndex) =>
-      orm
-        .select({ ...categoryTotalColumns, monthIndex: sql<number>`${monthIndex}` })
-        .from(expenses)
-        .where(buildPeriodCondition(orm, currencyCode, getMonthRange(month)))
-        .groupBy(expenses.categoryId)
-        .$dynamic(),
-    );
-    const rows = await monthQueries.reduce((union, monthQuery) => union.unionAll(monthQuery));
-    const allCategories = await selectCategories(orm);
+  const rows = await database.read((orm) => {
+    const totalColumns = months.map((month) => buildCategoryMonthTotal(orm, currencyCode, month));
+    return orm
+      .select({ category: categories, totalsByMonthIndex: Object.fromEntries(totalColumns.entries()) })
+      .from(categories)
+      .orderBy(getInsertionOrder(categories));
+  });
 
-    return months.map((month, monthIndex) => {
-      const monthRows = rows.filter((row) => row.monthIndex === monthIndex);
-      return { month, ...buildSpending(monthRows, allCategories) };
-    });
+  return months.map((month, monthIndex) => {
+    const categoryTotals = rows.map((row) => ({
+      category: row.category,
+      total: row.totalsByMonthIndex[monthIndex] ?? 0,
+    }));
+    return {
+      month,
+      total: sumAmounts(categoryTotals.map((row) => row.total)),
+      categories: rankByTotal(categoryTotals),
+    };
   });
 }
 

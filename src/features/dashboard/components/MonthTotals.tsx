@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useCurrentMonth } from '@/src/shared/hooks/useDateContext';
 import { SectionHeader } from '@/src/shared/layout/SectionHeader';
 import { getMonthRange } from '@/src/shared/lib/calendar';
 import { AppText } from '@/src/shared/ui/AppText';
@@ -16,6 +17,7 @@ import type { SpendingHistory } from '../hooks/useDashboard';
 /** This month's spending in each currency. */
 export function MonthTotals({ histories }: { histories: SpendingHistory[] }): ReactNode {
   const { t } = useTranslation();
+  const range = getMonthRange(useCurrentMonth());
   return (
     <>
       <SectionHeader title={t('dashboard.spentThisMonth')} />
@@ -27,7 +29,7 @@ export function MonthTotals({ histories }: { histories: SpendingHistory[] }): Re
             onPress={() =>
               router.navigate({
                 pathname: '/journal/[currencyCode]',
-                params: { currencyCode: currency.code, ...getMonthRange(thisMonth.month) },
+                params: { currencyCode: currency.code, ...range },
               })
             }
           >

@@ -14,21 +14,22 @@ import type { SpendingHistory } from '../hooks/useDashboard';
 import { MonthBreakdown } from './MonthBreakdown';
 import { SpendingChart } from './SpendingChart';
 
+const CURRENT_MONTH_INDEX = -1;
+
 /** Opens on this month, in the first currency that has something to chart. */
 export function SpendingCard({ histories }: { histories: SpendingHistory[] }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [selectedCode, setSelectedCode] = useState<string>();
-  const [selectedMonthIndex, setSelectedMonthIndex] = useState<number>();
+  const [selectedMonthIndex, setSelectedMonthIndex] = useState(CURRENT_MONTH_INDEX);
 
   const history =
     histories.find(({ currency }) => currency.code === selectedCode) ??
     histories.find(({ months }) => months.some((month) => month.total > 0)) ??
     histories[0];
-  if (!history) throw new Error('histories must hold at least one currency, received 0');
-
-  const { currency, months, thisMonth } = history;
-  const selectedMonth = months.find((_, index) => index === selectedMonthIndex) ?? thisMonth;
+  const selectedMonth = history?.months.at(selectedMonthIndex);
+  if (!history || !selectedMonth) throw new RangeError(`histories has no month at index ${selectedMonthIndex}`);
+  const { currency, months } = history;
 
   return (
     <Card style={styles.card}>

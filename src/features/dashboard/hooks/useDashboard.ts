@@ -4,10 +4,16 @@ import type { Database } from '@/src/data/database';
 import type { Currency } from '@/src/data/records';
 import { type AccountWithBalance, listAccounts } from '@/src/data/repositories/accounts';
 import { listCurrencies } from '@/src/data/repositories/currencies';
-import { getMonthlySpending, hasExpenses, type MonthSpending } from '@/src/data/repositories/spending';
+import {
+  type ExpenseTotal,
+  getMonthlySpending,
+  getSpending,
+  hasExpenses,
+  type MonthSpending,
+} from '@/src/data/repositories/spending';
 import { useLiveQuery } from '@/src/providers/queries';
 import { useCurrentMonth } from '@/src/shared/hooks/useDateContext';
-import { addMonths, type CalendarMonth } from '@/src/shared/lib/calendar';
+import { addMonths, type CalendarMonth, getMonthRange } from '@/src/shared/lib/calendar';
 
 import { type CashOnHand, getCashOnHand } from '../lib/cashOnHand';
 
@@ -15,9 +21,9 @@ const CHART_MONTH_OFFSETS = [-5, -4, -3, -2, -1, 0];
 
 export interface SpendingHistory {
   currency: Currency;
-  /** Oldest first, ending with `thisMonth`. */
+  /** Oldest first, ending with the current month. */
   months: MonthSpending[];
-  thisMonth: MonthSpending;
+  thisMonth: ExpenseTotal;
 }
 
 export interface DashboardData {
@@ -35,10 +41,11 @@ async function readSpendingHistory(
   currentMonth: CalendarMonth,
 ): Promise<SpendingHistory> {
   const chartMonths = CHART_MONTH_OFFSETS.map((offset) => addMonths(currentMonth, offset));
-  const months = await getMonthlySpending(database, currency.code, chartMonths);
-  const thisMonth = months.at(-1);
-  if (!thisMonth) throw new Error(`months must hold ${chartMonths.length} results, received 0`);
-  return { currency, months, thisMonth };
+  return {
+    currency,
+    months: await getMonthlySpending(database, currency.code, chartMonths),
+    thisMonth: await getSpending(database, currency.code, getMonthRange(currentMonth)),
+  };
 }
 
 async function readDashboard(database: Database, currentMonth: CalendarMonth): Promise<DashboardData> {

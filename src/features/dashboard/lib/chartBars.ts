@@ -1,4 +1,4 @@
-import type { MonthSpending, Spending } from '@/src/data/repositories/spending';
+import type { MonthSpending } from '@/src/data/repositories/spending';
 
 export const PLOT_HEIGHT = 128;
 
@@ -21,7 +21,7 @@ export interface BarLayout {
 }
 
 /** Returns the category ids by their total over all `months`, smallest first. */
-function getStackingOrder(months: Spending[]): string[] {
+function getStackingOrder(months: MonthSpending[]): string[] {
   const totalsByCategoryId = new Map<string, number>();
   for (const { category, total } of months.flatMap((month) => month.categories)) {
     totalsByCategoryId.set(category.id, (totalsByCategoryId.get(category.id) ?? 0) + total);
@@ -29,7 +29,7 @@ function getStackingOrder(months: Spending[]): string[] {
   return [...totalsByCategoryId].sort(([, left], [, right]) => left - right).map(([categoryId]) => categoryId);
 }
 
-function stackSegments(spending: Spending, stackingOrder: string[], barHeight: number): BarSegment[] {
+function stackSegments(spending: MonthSpending, stackingOrder: string[], barHeight: number): BarSegment[] {
   const segments: BarSegment[] = [];
   let y = 0;
   for (const categoryId of stackingOrder) {
