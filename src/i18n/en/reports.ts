@@ -46,7 +46,6 @@ export const reports = {
   expenses: {
     title: 'Expense report',
     fileLabel: 'Expenses',
-    journalName: '{{name, isolate}} journal',
     amountsIn: 'Amounts in {{code}}',
     noExpenses: 'No expenses',
     noMatchMessage: 'No expense matches these filters.',
@@ -55,7 +54,6 @@ export const reports = {
     categoryFilter: 'Category: {{name, isolate}}',
     vendorFilter: 'Vendor: {{name, isolate}}',
     searchFilter: 'Search: {{query, isolate}}',
-    correctedSearch: 'Showing results for {{query, isolate}}',
     categoryTotals: 'Totals by category',
     categoryTotalsOfAllParts: 'Totals by category, all parts',
   },

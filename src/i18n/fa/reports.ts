@@ -48,7 +48,6 @@ export const reports: typeof english = {
   expenses: {
     title: 'راپور مصارف',
     fileLabel: 'مصارف',
-    journalName: 'روزنامچه {{name, isolate}}',
     amountsIn: 'مبالغ به {{code}}',
     noExpenses: 'مصرفی نیست',
     noMatchMessage: 'با این فلترها هیچ مصرفی پیدا نشد.',
@@ -57,7 +56,6 @@ export const reports: typeof english = {
     categoryFilter: 'کتگوری: {{name, isolate}}',
     vendorFilter: 'فروشنده: {{name, isolate}}',
     searchFilter: 'جستجو: {{query, isolate}}',
-    correctedSearch: 'نمایش نتایج برای {{query, isolate}}',
     categoryTotals: 'مجموع هر کتگوری',
     categoryTotalsOfAllParts: 'مجموع هر کتگوری در همه بخش‌ها',
   },

@@ -6,7 +6,7 @@ import { CurrencyTile } from '@/src/features/currencies/components/CurrencyTile'
 import { MessageState } from '@/src/shared/feedback/MessageState';
 import { useDateLabelContext } from '@/src/shared/hooks/useDateContext';
 import { formatRangeLabel } from '@/src/shared/lib/dateFormat';
-import { joinCaptionParts } from '@/src/shared/lib/direction';
+import { isolateText, joinCaptionParts } from '@/src/shared/lib/direction';
 import { getCategoryName, getCurrencyName } from '@/src/shared/lib/recordNames';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
@@ -38,7 +38,7 @@ export function ExpenseReportPreview({ report, onSelectPart }: ExpenseReportPrev
         const categoryName = getCategoryName(category, language);
         return (
           <ListRow
-            title={description || categoryName}
+            title={isolateText(description || categoryName, language)}
             subtitle={joinCaptionParts([description && categoryName, vendorName], language)}
             trailing={<Money amount={amount} currency={currency} showUnit={false} />}
           />
@@ -75,7 +75,7 @@ function CategoryTotalsCard({ report }: { report: ExpenseReport }): ReactNode {
     <Card style={styles.card}>
       <PreviewHeading
         leading={<CurrencyTile code={currency.code} />}
-        title={t('reports.expenses.journalName', { name: getCurrencyName(currency, language) })}
+        title={t('journals.journalTitle', { currency: getCurrencyName(currency, language) })}
         captions={[joinCaptionParts(scope, language), ...describeFilters(report, context)]}
       />
       {spending.categories.map(({ category, total }) => (

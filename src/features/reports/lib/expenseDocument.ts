@@ -25,7 +25,7 @@ export function describeFilters(
   if (category) lines.push(t('reports.expenses.categoryFilter', { name: getCategoryName(category, language) }));
   if (vendor) lines.push(t('reports.expenses.vendorFilter', { name: vendor.name }));
   if (query) lines.push(t('reports.expenses.searchFilter', { query }));
-  if (correctedQuery) lines.push(t('reports.expenses.correctedSearch', { query: correctedQuery }));
+  if (correctedQuery) lines.push(t('journals.correctedSearch', { query: correctedQuery }));
   return lines.length > 0 ? lines : [t('reports.expenses.unfiltered')];
 }
 
@@ -82,7 +82,7 @@ export function buildExpenseDocument(report: ExpenseReport, context: DocumentCon
       context,
     ),
     overline: joinCaptionParts([t('reports.expenses.title'), partLabel], language),
-    title: t('reports.expenses.journalName', { name: getCurrencyName(currency, language) }),
+    title: t('journals.journalTitle', { currency: getCurrencyName(currency, language) }),
     subtitle: t('reports.expenses.amountsIn', { code: currency.code }),
     range: filter.range,
     currency,
