@@ -13,7 +13,7 @@ import { ChipGroup } from '@/src/shared/ui/ChipGroup';
 import { useLanguage } from '@/src/stores/language';
 import { spacing } from '@/src/theme/tokens';
 
-import type { ExpenseFormControl } from '../hooks/useExpenseForm';
+import type { ExpenseFormControl } from '../hooks/useExpenseValues';
 import { getChipCategories } from '../lib/categoryChoices';
 import { CategorySheet } from './CategorySheet';
 

@@ -14,7 +14,7 @@ import { defineStyles } from '@/src/theme/defineStyles';
 import { spacing } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
-import type { ExpenseFormControl } from '../hooks/useExpenseForm';
+import type { ExpenseFormControl } from '../hooks/useExpenseValues';
 
 interface ReceiptsFieldProps {
   control: ExpenseFormControl;

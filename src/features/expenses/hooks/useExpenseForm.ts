@@ -1,50 +1,20 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type Control, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import * as z from 'zod/mini';
 
 import { MAX_RECEIPT_COUNT } from '@/src/data/fields';
-import type { Currency } from '@/src/data/records';
-import {
-  createExpense,
-  deleteExpense,
-  type ExpenseDetails,
-  type ExpenseInput,
-  expenseInputSchema,
-  updateExpense,
-} from '@/src/data/repositories/expenses';
-import type { DraftValues } from '@/src/data/repositories/formDrafts';
-import { requireRow } from '@/src/data/ruleError';
+import { createExpense, deleteExpense, type ExpenseDetails, updateExpense } from '@/src/data/repositories/expenses';
 import { useFormDraft } from '@/src/features/photos/hooks/useFormDraft';
 import { type PhotoAttachment, usePhotoAttachment } from '@/src/features/photos/hooks/usePhotoAttachment';
-import { useCurrencies, useSelectedCurrency } from '@/src/providers/BooksContext';
-import { useToday } from '@/src/providers/TodayProvider';
 import { confirmDeletion } from '@/src/shared/feedback/confirmation';
-import { createAmountTextField } from '@/src/shared/forms/amountTextField';
 import { type FormActions, useFormActions } from '@/src/shared/forms/useFormActions';
 import { useMoneyFormatter } from '@/src/shared/hooks/useMoneyFormatter';
-import { convertToDecimalText } from '@/src/shared/lib/money';
 
-import { REMEMBERED_ACCOUNT, resolvePayment } from '../lib/paymentAccount';
-import type { ExpenseChoices } from './useExpenseFormSource';
+import { REMEMBERED_ACCOUNT } from '../lib/paymentAccount';
+import { type ExpenseFormOptions, type ExpenseValuesState, useExpenseValues } from './useExpenseValues';
 
-type ExpenseFormValues = DraftValues['expense'];
-
-export type ExpenseFormControl = Control<ExpenseFormValues, unknown, ExpenseInput>;
-
-export interface ExpenseFormOptions {
-  expense: ExpenseDetails | null;
-  choices: ExpenseChoices;
-  /** What a journal or a vendor's screen presets for a new expense. */
-  preset: { currencyCode: string | undefined; vendorId: string | undefined };
-}
-
-interface ExpenseFormState {
-  form: UseFormReturn<ExpenseFormValues, unknown, ExpenseInput>;
+interface ExpenseFormState extends Pick<ExpenseValuesState, 'form' | 'currency'> {
   actions: FormActions;
   attachment: PhotoAttachment;
-  currency: Currency;
   changeCurrency(currencyCode: string): void;
   removeReceipt(path: string): void;
   saveExpense(): void;
@@ -52,49 +22,15 @@ interface ExpenseFormState {
   removeExpense(expense: ExpenseDetails): void;
 }
 
-function useInitialValues({ expense, choices, preset }: ExpenseFormOptions): ExpenseFormValues {
-  const today = useToday();
-  const currency = useSelectedCurrency(expense?.currencyCode ?? preset.currencyCode);
-  if (expense) {
-    const { currencyCode, date, categoryId, vendorId, description, paymentAccountId, receipts } = expense;
-    const amount = convertToDecimalText(expense.amount, currency.decimals);
-    return { currencyCode, amount, date, categoryId, vendorId, description, paymentAccountId, receipts };
-  }
-  return {
-    currencyCode: currency.code,
-    amount: '',
-    date: today,
-    categoryId: choices.categories[0]?.id ?? '',
-    vendorId: choices.vendors.find(({ id }) => id === preset.vendorId)?.id ?? null,
-    description: '',
-    paymentAccountId: REMEMBERED_ACCOUNT,
-    receipts: [],
-  };
-}
-
 export function useExpenseForm(options: ExpenseFormOptions): ExpenseFormState {
   const { expense, choices } = options;
   const { t } = useTranslation();
   const { formatMoney } = useMoneyFormatter();
-  const currencies = useCurrencies();
   const actions = useFormActions();
-  const initialValues = useInitialValues(options);
-  const form = useForm<ExpenseFormValues, unknown, ExpenseInput>({
-    defaultValues: initialValues,
-    // The amount's decimals and the remembered account both depend on the currency among the values.
-    resolver(values, context, resolverOptions) {
-      const currency = requireRow(
-        currencies.filter(({ code }) => code === values.currencyCode),
-        `currencyCode=${values.currencyCode}`,
-      );
-      const paymentAccountId = resolvePayment({ ...values, currency }, choices.accounts).account?.id ?? null;
-      const schema = z.extend(expenseInputSchema, { amount: createAmountTextField(currency) });
-      return zodResolver(schema)({ ...values, paymentAccountId }, context, resolverOptions);
-    },
-  });
-  const currency = useSelectedCurrency(useWatch({ control: form.control, name: 'currencyCode' }));
+  const { form, initialValues, currency } = useExpenseValues(options);
+  const draft = useFormDraft({ formName: 'expense', recordId: expense?.id, form, actions });
   const attachment = usePhotoAttachment({
-    draft: useFormDraft({ formName: 'expense', recordId: expense?.id, form, actions }),
+    draft,
     getRemainingCount: () => MAX_RECEIPT_COUNT - form.getValues('receipts').length,
     onAttach: (photo) => form.setValue('receipts', [...form.getValues('receipts'), photo], { shouldDirty: true }),
   });

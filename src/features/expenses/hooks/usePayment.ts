@@ -4,7 +4,7 @@ import type { Currency } from '@/src/data/records';
 import type { AccountWithBalance } from '@/src/data/repositories/accounts';
 
 import { type Payment, resolvePayment } from '../lib/paymentAccount';
-import type { ExpenseFormControl } from './useExpenseForm';
+import type { ExpenseFormControl } from './useExpenseValues';
 
 export interface PaymentBinding {
   control: ExpenseFormControl;

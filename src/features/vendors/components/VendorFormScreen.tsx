@@ -49,7 +49,7 @@ function VendorForm({ title, vendor, options }: VendorFormProps): ReactNode {
         icon="account-outline"
         maxLength={TEXT_LIMITS.vendorName}
         autoCapitalize="words"
-        autoFocus={!vendor && !attachment.isAttaching}
+        autoFocus={!vendor}
       />
       <PhoneNumberField control={control} />
     </FormScreen>

@@ -59,8 +59,9 @@ export function useVendorForm(vendor: Vendor | null, { requestId, initialName }:
       photoPath: vendor?.photoPath ?? null,
     },
   });
+  const draft = useFormDraft({ formName: 'vendor', recordId: vendor?.id, form, actions });
   const attachment = usePhotoAttachment({
-    draft: useFormDraft({ formName: 'vendor', recordId: vendor?.id, form, actions }),
+    draft,
     // A new photo replaces the current one.
     getRemainingCount: () => 1,
     onAttach: ({ path }) => form.setValue('photoPath', path, { shouldDirty: true }),
