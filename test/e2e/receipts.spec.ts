@@ -1,0 +1,50 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getButton, getVisibleText, test } from './support/test';
+
+async function createPngFile(page: Page, size: { width: number; height: number }) {
+  const dataUrl = await page.evaluate(({ width, height }) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
+    canvas.getContext('2d')!.fillRect(0, 0, width / 2, height);
+    return canvas.toDataURL();
+  }, size);
+  return { name: 'bill.png', mimeType: 'image/png', buffer: Buffer.from(dataUrl.split(',')[1]!, 'base64') };
+}
+
+async function openFileChooser(page: Page) {
+  await getButton(page, 'Add receipt photo').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from gallery').click();
+  return fileChooser;
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/journals?sample=empty');
+  await getButton(page, /Afghani/).click();
+  await getButton(page, 'Add expense').first().click();
+  await page.getByLabel('Amount', { exact: true }).fill('350');
+  await page.getByLabel('Description').fill('Flour');
+});
+
+test('shows the 1600 × 1200 copy of a 4000 × 3000 receipt after a reload', async ({ page }) => {
+  const file = await createPngFile(page, { width: 4000, height: 3000 });
+  await (await openFileChooser(page)).setFiles(file);
+  await expect(getButton(page, 'Receipt photo 1')).toBeVisible();
+  await expect(getButton(page, 'Add receipt photo')).toBeEnabled();
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Expense saved')).toBeVisible();
+
+  await page.reload();
+  await getButton(page, /Flour/).click();
+  await getButton(page, 'Receipt photo 1').click();
+  const image = page.getByRole('img', { name: 'Receipt photo' }).locator('img');
+  await expect(image).toHaveJSProperty('naturalWidth', 1600);
+  await expect(image).toHaveJSProperty('naturalHeight', 1200);
+});
+
+test('brings the draft back after a reload while the picker is open', async ({ page }) => {
+  await openFileChooser(page);
+  await page.reload();
+  await getButton(page, 'Continue without it').click();
+  await expect(page.getByLabel('Description')).toHaveValue('Flour');
+});

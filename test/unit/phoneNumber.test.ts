@@ -1,0 +1,16 @@
+import { formatPhoneNumber } from '@/src/features/vendors/lib/phoneNumberFormat';
+import { parsePhoneNumber } from '@/src/features/vendors/lib/phoneNumberParser';
+
+import { cases } from '../fixtures/phoneCases.json';
+
+test.each(cases)('parses $input as $expected', ({ input, expected }) => {
+  expect(parsePhoneNumber(input)).toBe(expected);
+});
+
+test.each(['', '  ', '\u200e'])('parses the blank text %j as no number', (input) => {
+  expect(parsePhoneNumber(input)).toBe('');
+});
+
+test('formats a number in Dari digits, isolated left to right', () => {
+  expect(formatPhoneNumber('+93701234567', 'fa')).toBe('\u2066+۹۳۷۰۱۲۳۴۵۶۷\u2069');
+});
