@@ -213,6 +213,16 @@ describe('a failed write', () => {
     expect(await listPhotoFiles()).toEqual([]);
   });
 
+  test('that should clear the draft does not bring the saved expense back', async () => {
+    const { services } = books;
+    services.photoPicker.whileOpen = () => void failStatements(services, /^update "settings" set "form_draft"/);
+    await openNewExpense();
+    await attachReceipt();
+    services.sqlDriver.beforeExecute = undefined;
+    await pressControl('Save');
+    expect((await launchApp(services)).getPathname()).toBe('/');
+  });
+
   test('of the expense keeps the photo for the next attempt', async () => {
     await openNewExpense();
     await attachReceipt();

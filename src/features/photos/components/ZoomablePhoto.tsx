@@ -28,16 +28,19 @@ export function ZoomablePhoto({ path, label }: { path: string; label: string }):
 
   const layout = { viewport, aspectRatio };
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    'worklet';
     zoom.set(scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, layout));
   });
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       zoom.set(translateZoom(zoom.get(), { x: changeX, y: changeY }, layout));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onStart(({ x, y }) => {
+      'worklet';
       const factor = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
       zoom.set(withTiming({ ...scaleZoom(NO_ZOOM, factor, { x, y }, layout) }, { duration: durations.medium }));
     });

@@ -61,6 +61,8 @@ export function useFormDraft<Name extends FormName, Output>({
   const isDirty = useRef(false);
   const isPickerOpen = useRef(false);
   const isAppActive = useRef(true);
+  // After a failed write the stored draft is outdated, so the write is repeated when the form closes.
+  const hasWriteFailed = useRef(false);
   const [recoveredDraft] = useState((): FormDraft<Name> | undefined => {
     const draft: FormDraft<Name> | undefined = getRecoveredDraft(formName);
     return draft?.recordId === recordId ? draft : undefined;
@@ -88,12 +90,12 @@ export function useFormDraft<Name extends FormName, Output>({
     draftReaders.add(draftReader);
     const unsubscribe = lifecycle.subscribe((state) => {
       isAppActive.current = state === 'active';
-      // The form still holds its input, so a failure here needs no message.
-      void Promise.allSettled([synchronizeDrafts(database, isAppActive.current)]);
+      synchronizeDrafts(database, isAppActive.current).catch(() => (hasWriteFailed.current = true));
     });
     return () => {
       draftReaders.delete(draftReader);
       unsubscribe();
+      if (hasWriteFailed.current) void Promise.allSettled([synchronizeDrafts(database, isAppActive.current)]);
     };
   }, [database, lifecycle]);
 
@@ -106,7 +108,7 @@ export function useFormDraft<Name extends FormName, Output>({
         .then(pickPhotos)
         .finally(() => {
           isPickerOpen.current = false;
-          return Promise.allSettled([synchronizeDrafts(database, isAppActive.current)]);
+          return synchronizeDrafts(database, isAppActive.current).catch(() => (hasWriteFailed.current = true));
         });
     },
   };
