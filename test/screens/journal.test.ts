@@ -79,6 +79,12 @@ describe('the list', () => {
     expect(app.getPathnameWithParams()).toBe('/expense/form?currencyCode=USD');
   });
 
+  test('offers no search or export while it has no expenses', async () => {
+    await launchApp(books.services, '/journal/USD');
+    expect(screen.getByText('No expenses yet')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Search expenses|Export PDF/)).not.toBeOnTheScreen();
+  });
+
   test.each(['/journal/XYZ', '/journal/AFN?categoryId=missing', '/journal/AFN?vendorId=missing'])(
     'shows the not-found state for %s',
     async (url) => {

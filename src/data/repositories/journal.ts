@@ -11,6 +11,7 @@ import { categories, expenses, receiptPhotos, vendors } from '../schema';
 import { buildFilterCondition, type ExpenseFilter, type ResolvedExpenseFilter } from './expenseFilter';
 import { type JournalSummary, selectJournalSummary } from './journalSummary';
 import { selectSpending, type Spending } from './spending';
+import type { RowWindow } from './statement';
 
 export type { ExpenseFilter };
 
@@ -115,7 +116,7 @@ export function getJournalExport(
   database: Database,
   filter: ExpenseFilter,
   language: Language,
-  { offset = 0, limit }: { offset?: number; limit?: number } = {},
+  { offset = 0, limit }: Partial<RowWindow> = {},
 ): Promise<JournalExport> {
   return database.read(async (orm) => {
     const summary = await selectJournalSummary(orm, filter, language);

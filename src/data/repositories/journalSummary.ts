@@ -1,4 +1,4 @@
-import { count, sql } from 'drizzle-orm';
+import { count, lte, sql } from 'drizzle-orm';
 
 import type { Language } from '@/src/shared/lib/language';
 
@@ -21,7 +21,7 @@ import type { ExpenseTotal } from './spending';
 import { selectVendor } from './vendors';
 
 /** Up to this many matches, a search remembers their days, so that its pages do not read the journal again. */
-const MAX_REMEMBERED_MATCH_COUNT = 500;
+export const MAX_REMEMBERED_MATCH_COUNT = 500;
 
 const TOTAL_COLUMNS = { total: buildAmountSum(expenses.amount), expenseCount: count() };
 
@@ -50,13 +50,10 @@ async function selectSearchResult(
   orm: Orm,
   filter: ResolvedExpenseFilter,
 ): Promise<Omit<FilterResult, 'correctedQuery'>> {
+  const hasFewMatches = lte(count(), MAX_REMEMBERED_MATCH_COUNT);
+  const dateListColumn = sql<string | null>`iif(${hasFewMatches}, group_concat(${expenses.date}), null)`;
   const rows = await orm
-    .select({
-      ...TOTAL_COLUMNS,
-      dateList: sql<
-        string | null
-      >`iif(count(*) <= ${MAX_REMEMBERED_MATCH_COUNT}, group_concat(${expenses.date}), null)`,
-    })
+    .select({ ...TOTAL_COLUMNS, dateList: dateListColumn })
     .from(expenses)
     .where(buildFilterCondition(filter));
   const { total, expenseCount, dateList } = requireRow(rows, `currencyCode=${filter.currencyCode}`);

@@ -6,7 +6,11 @@ import {
   getJournalPage,
   JOURNAL_PAGE_SIZE,
 } from '@/src/data/repositories/journal';
-import { countExpensesOutsideRange, getJournalSummary } from '@/src/data/repositories/journalSummary';
+import {
+  countExpensesOutsideRange,
+  getJournalSummary,
+  MAX_REMEMBERED_MATCH_COUNT,
+} from '@/src/data/repositories/journalSummary';
 import { createEmptyFilter } from '@/src/features/journals/lib/emptyFilter';
 import { buildFilterParams, parseFilterParams } from '@/src/features/journals/lib/filterParams';
 
@@ -155,6 +159,15 @@ test.each([
   const books = await createTestBooks();
   for (let index = 0; index < expenseCount; index++) await books.addExpense();
   expect((await listPages(books, createEmptyFilter('AFN'))).map((rows) => rows.length)).toEqual(expectedLengths);
+});
+
+test('pages through a search with too many matches to remember their days', async () => {
+  const books = await createTestBooks();
+  const matchCount = MAX_REMEMBERED_MATCH_COUNT + 1;
+  for (let index = 0; index < matchCount; index++) await books.addExpense({ description: 'Flour' });
+  await books.addExpense({ description: 'Sugar' });
+  const pages = await listPages(books, { ...createEmptyFilter('AFN'), searchQuery: 'flour' });
+  expect(pages.flat()).toHaveLength(matchCount);
 });
 
 test('marks only the expenses that have receipts', async () => {

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ExpenseFilter } from '@/src/data/repositories/journal';
 import { useCategories } from '@/src/features/categories/hooks/useCategories';
@@ -15,6 +15,9 @@ import { ChipGroup } from '@/src/shared/ui/ChipGroup';
 import { IconTile } from '@/src/shared/ui/IconTile';
 
 import type { FilterChanges } from '../hooks/useJournalFilter';
+
+/** In a narrower window, the three chips fit on one line only without their chevrons. */
+const MIN_CHEVRON_WINDOW_WIDTH = 360;
 
 interface FilterChipsProps {
   filter: ExpenseFilter;
@@ -32,6 +35,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
   const categories = sortArchivedLast(useCategories().data ?? []);
   const vendors = sortArchivedLast(useVendors().data ?? []);
   const [openSheet, setOpenSheet] = useState<'range' | 'category' | 'vendor' | null>(null);
+  const trailingIcon = useWindowDimensions().width >= MIN_CHEVRON_WINDOW_WIDTH ? 'chevron-down' : undefined;
   const closeSheet = (): void => setOpenSheet(null);
 
   const categoryOptions = categories.map((category) => ({
@@ -59,7 +63,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
       <View style={styles.nameChip}>
         <Chip
           label={categoryName ?? t('journals.filters.category')}
-          trailingIcon="chevron-down"
+          trailingIcon={trailingIcon}
           isSelected={filter.categoryId !== null}
           onPress={() => setOpenSheet('category')}
         />
@@ -68,7 +72,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
         <View style={styles.nameChip}>
           <Chip
             label={vendorName ?? t('vendors.label')}
-            trailingIcon="chevron-down"
+            trailingIcon={trailingIcon}
             isSelected={filter.vendorId !== null}
             onPress={() => setOpenSheet('vendor')}
           />

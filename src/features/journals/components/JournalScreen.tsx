@@ -18,6 +18,7 @@ import { contentColumn, spacing } from '@/src/theme/tokens';
 
 import { useJournal } from '../hooks/useJournal';
 import { useJournalFilter } from '../hooks/useJournalFilter';
+import { isFilterEmpty } from '../lib/emptyFilter';
 import { buildFilterParams } from '../lib/filterParams';
 import { ExpenseList } from './ExpenseList';
 import { FilterChips } from './FilterChips';
@@ -39,6 +40,7 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
   const { filter, typedQuery, setTypedQuery, updateFilter, clearFilter } = useJournalFilter(initialFilter);
   const query = useJournal(filter);
   const { summary } = query;
+  const isJournalEmpty = summary?.expenseCount === 0 && isFilterEmpty(summary.filter);
 
   function addExpense(): void {
     router.navigate({ pathname: '/expense/form', params: { currencyCode: currency.code } });
@@ -50,10 +52,12 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
         title={t('journals.journalTitle', { currency: getCurrencyName(currency, language) })}
         actions={<RoundButton icon="plus" label={t('common.addButton.expense.name')} onPress={addExpense} />}
       />
-      <View style={styles.section}>
-        <SearchInput label={t('journals.search')} value={typedQuery} onChange={setTypedQuery} />
-        <FilterChips filter={filter} onChange={updateFilter} />
-      </View>
+      {!isJournalEmpty && (
+        <View style={styles.section}>
+          <SearchInput label={t('journals.search')} value={typedQuery} onChange={setTypedQuery} />
+          <FilterChips filter={filter} onChange={updateFilter} />
+        </View>
+      )}
       <ExpenseList
         // The result of another filter starts at the top.
         key={JSON.stringify(summary?.filter)}
@@ -75,7 +79,7 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
           />
         )}
       />
-      {summary && (
+      {summary && !isJournalEmpty && (
         <JournalFooter
           summary={summary}
           onExport={() => router.navigate({ pathname: '/expense-report', params: buildFilterParams(summary.filter) })}

@@ -41,14 +41,15 @@ async function loadPage(database: Database, { summary, nextCursor }: PageRequest
 export function useJournal(filter: ExpenseFilter): JournalQuery {
   const database = useDatabase();
   const language = useLanguage();
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const isFocused = useIsFocused();
+  const { data, error, isStale, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['journal', filter, language],
     queryFn: ({ pageParam }: { pageParam: PageRequest | null }) =>
       pageParam ? loadPage(database, pageParam) : loadFirstPage(database, filter, language),
     initialPageParam: null,
     getNextPageParam: ({ summary, nextCursor }) => (nextCursor ? { summary, nextCursor } : null),
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: isFocused,
   });
   const pages = error ? [] : (data?.pages ?? []);
 
@@ -59,8 +60,8 @@ export function useJournal(filter: ExpenseFilter): JournalQuery {
     refetch,
     hasNextPage,
     loadNextPage() {
-      // Cancelling the refetch that follows a write would leave the loaded pages outdated.
-      if (hasNextPage && !error) void fetchNextPage({ cancelRefetch: false });
+      // A page added between a write and its refetch would mark the outdated pages as fresh.
+      if (hasNextPage && isFocused && !isStale && !error) void fetchNextPage({ cancelRefetch: false });
     },
   };
 }
