@@ -67,6 +67,13 @@ describe('a new account', () => {
     ]);
   });
 
+  test('shows a negative opening balance with its sign', async () => {
+    await openNamedForm();
+    await pressDigits('250');
+    await pressControl('Negative', 'radio');
+    expect(screen.getByText('−250', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test.each([
     ['  ', 'Fill this in.'],
     ['x'.repeat(61), 'Use at most 60 characters.'],

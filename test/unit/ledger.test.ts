@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { deleteAccount } from '@/src/data/repositories/accounts';
 import { findFirstEntryDate, getPlainEntry, updateEntry } from '@/src/data/repositories/entries';

@@ -13,7 +13,10 @@ import { getAccountById } from '../lib/transferSides';
 import { AccountTile } from './AccountTile';
 
 /** Below this width, which grows with the system text size, the amount beside the picker moves to its own line. */
-const MIN_WIDTH = 136;
+const MIN_NAME_WIDTH = 100;
+
+/** In a narrower window, the tile gives its space to the name. */
+const MIN_TILE_WINDOW_WIDTH = 360;
 
 interface TransferAccountPickerProps {
   label: string;
@@ -23,14 +26,16 @@ interface TransferAccountPickerProps {
 }
 
 export function TransferAccountPicker({ label, account, accounts, onSelect }: TransferAccountPickerProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const options = useAccountOptions(accounts);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const showTile = width >= MIN_TILE_WINDOW_WIDTH;
+  const flexBasis = MIN_NAME_WIDTH * fontScale + (showTile ? sizes.iconTile + spacing.md : 0);
 
   return (
     <>
-      <Touchable style={[styles.picker, { flexBasis: MIN_WIDTH * fontScale }]} onPress={() => setIsSheetOpen(true)}>
-        <AccountTile type={account.type} />
+      <Touchable style={[styles.picker, { flexBasis }]} onPress={() => setIsSheetOpen(true)}>
+        {showTile && <AccountTile type={account.type} />}
         <View style={styles.text}>
           <AppText variant="caption" color="secondaryText">
             {label}

@@ -13,7 +13,7 @@ import { RoundButton } from '@/src/shared/ui/RoundButton';
 import { sizes, spacing } from '@/src/theme/tokens';
 
 import { type TransferFormSource, useTransferForm, useTransferFormSource } from '../hooks/useTransferForm';
-import { isExchange, replaceAccount, swapSides, type TransferSide } from '../lib/transferSides';
+import { isExchange, replaceAccount, swapSides, TRANSFER_SIDES, type TransferSide } from '../lib/transferSides';
 import { TooFewAccountsScreen } from './TooFewAccountsScreen';
 import { TransferPreview } from './TransferPreview';
 import { TransferSideCard } from './TransferSideCard';
@@ -46,8 +46,9 @@ function TransferForm({ source }: { source: TransferFormSource }): ReactNode {
   const keypadSide = hasTwoAmounts ? focusedSide : 'source';
   const keypadAccount = keypadSide === 'source' ? sourceAccount : destinationAccount;
 
-  const renderSide = (side: TransferSide): ReactNode => (
+  const [sourceCard, destinationCard] = TRANSFER_SIDES.map((side) => (
     <TransferSideCard
+      key={side}
       control={control}
       side={side}
       accounts={accounts}
@@ -56,7 +57,7 @@ function TransferForm({ source }: { source: TransferFormSource }): ReactNode {
       onAmountFocus={() => setFocusedSide(side)}
       onSelectAccount={(account) => updateSides((sides) => replaceAccount(sides, side, account))}
     />
-  );
+  ));
 
   return (
     <FormScreen
@@ -77,11 +78,11 @@ function TransferForm({ source }: { source: TransferFormSource }): ReactNode {
       }
     >
       <View>
-        {renderSide('source')}
+        {sourceCard}
         <View style={styles.swapButton}>
           <RoundButton icon="swap-vertical" label={t('transfers.swap')} onPress={() => updateSides(swapSides)} />
         </View>
-        {renderSide('destination')}
+        {destinationCard}
       </View>
       <TransferPreview control={control} source={source} />
       <DateField control={control} name="date" label={t('common.date')} />

@@ -86,6 +86,6 @@ export function TransferSideCard({
 const useStyles = defineStyles((colors) => ({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs, paddingVertical: 14 },
   activeCard: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
-  shortAmount: { flexGrow: 1, flexBasis: 104 },
+  shortAmount: { flexGrow: 1, flexBasis: 124 },
   longAmount: { flexGrow: 1, flexBasis: 220 },
 }));

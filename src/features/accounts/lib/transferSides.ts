@@ -2,7 +2,9 @@ import type { AccountWithBalance } from '@/src/data/repositories/accounts';
 import type { Transfer, TransferInput } from '@/src/data/repositories/transfers';
 import { convertToDecimalText } from '@/src/shared/lib/money';
 
-export type TransferSide = 'source' | 'destination';
+export const TRANSFER_SIDES = ['source', 'destination'] as const;
+
+export type TransferSide = (typeof TRANSFER_SIDES)[number];
 
 /** The two different accounts of a transfer form, and their amounts as typed. */
 export interface TransferSides {
