@@ -1,6 +1,8 @@
 // The browser entry point. It hands the app stand-ins for the phone's services.
 import '@expo/metro-runtime';
 
+import { requestedUrl } from './requestedUrl';
+
 import { registerRootComponent } from 'expo';
 
 import { registerApp } from '@/src/providers/registerApp';
@@ -14,15 +16,16 @@ import { createBrowserServices } from './services/browserServices';
 const MIN_PANEL_WINDOW_WIDTH = 900;
 
 async function startPreview(): Promise<void> {
-  await loadRequestedSample();
-  registerApp(await createBrowserServices(), DirectionContainer);
+  await loadRequestedSample(requestedUrl);
+  const start = performance.now();
+  const services = await createBrowserServices();
+  // The screen benchmark subtracts this: a phone does not read its whole database into memory.
+  performance.measure('stand-ins', { start });
+  registerApp(services, DirectionContainer);
 }
 
 if (window.innerWidth >= MIN_PANEL_WINDOW_WIDTH) {
-  const frameUrl = window.location.href;
-  // The frame loads the requested sample. Reloading this page must not load it again.
-  window.history.replaceState(null, '', '/');
-  registerRootComponent(() => <PreviewPanel frameUrl={frameUrl} />);
+  registerRootComponent(() => <PreviewPanel frameUrl={requestedUrl.href} />);
 } else {
   void startPreview();
 }

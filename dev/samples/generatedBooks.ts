@@ -1,6 +1,7 @@
 import { ACCOUNT_TYPES } from '@/src/data/fields';
 import { CATEGORY_ICONS, CURRENCY_PRESETS } from '@/src/data/presets';
-import type { Account, Category, Currency, Entry, Expense, ReceiptPhoto, Vendor } from '@/src/data/records';
+import type { Entry } from '@/src/data/records';
+import type { BooksRecords } from '@/src/data/repositories/snapshot';
 import { addDays, type IsoDate } from '@/src/shared/lib/isoDate';
 import { CATEGORY_COLORS } from '@/src/theme/categoryColors';
 
@@ -23,21 +24,11 @@ interface GenerationOptions {
   lastDate: IsoDate;
 }
 
-export interface GeneratedBooks {
-  currencies: Currency[];
-  accounts: Account[];
-  categories: Category[];
-  vendors: Vendor[];
-  entries: Entry[];
-  expenses: Expense[];
-  receiptPhotos: ReceiptPhoto[];
-}
-
 /**
  * Returns ten years of records up to `lastDate`: 12 accounts, 20 categories and 200 vendors. The first account
  * holds 40% of the entries, and AFN 80% of the expenses. The caller writes the photo files.
  */
-export function generateBooks({ rowCount, photoCount, seed, lastDate }: GenerationOptions): GeneratedBooks {
+export function generateBooks({ rowCount, photoCount, seed, lastDate }: GenerationOptions): BooksRecords {
   const sampler = createSampler(seed);
   const { pickInteger, pickBoolean, pickFrequent } = sampler;
   const generateText = createTextGenerator(sampler);

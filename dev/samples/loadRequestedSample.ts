@@ -10,17 +10,22 @@ import { convertToIsoDate } from '@/src/shared/lib/isoDate';
 import { saveLayoutDirection } from '../services/deviceLocale';
 import { clearSavedPhotos, createBrowserFileStore } from '../services/fileStore';
 import { createMemorySqlDriver, saveDatabaseFile } from '../services/sqlDriver';
+import { writeGeneratedSample } from './generatedSample';
 import type { SampleWriter } from './sampleContext';
 import { writeShopSample } from './shop';
 
-const SAMPLE_WRITERS: Record<string, SampleWriter> = { empty: async () => {}, shop: writeShopSample };
+const SAMPLE_WRITERS: Record<string, SampleWriter> = {
+  empty: async () => {},
+  shop: writeShopSample,
+  small: (context) => writeGeneratedSample(context, 'small'),
+  large: (context) => writeGeneratedSample(context, 'large'),
+};
 
 /**
  * Replaces the saved books with the sample that `?sample=` names, in the language that `&language=` names.
  * Any other name, such as `none`, leaves a fresh install.
  */
-export async function loadRequestedSample(): Promise<void> {
-  const url = new URL(window.location.href);
+export async function loadRequestedSample(url: URL): Promise<void> {
   const sampleName = url.searchParams.get('sample');
   const language = url.searchParams.get('language') === 'fa' ? 'fa' : 'en';
   if (sampleName === null) return;
@@ -36,9 +41,4 @@ export async function loadRequestedSample(): Promise<void> {
     await writeSample({ database, files, language, today: convertToIsoDate(systemClock.getCurrentTime()) });
     await saveDatabaseFile(sqlDriver);
   }
-
-  // A reload must keep the books, so the parameters leave the address.
-  url.searchParams.delete('sample');
-  url.searchParams.delete('language');
-  window.history.replaceState(null, '', url);
 }
