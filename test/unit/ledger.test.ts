@@ -125,7 +125,7 @@ describe('linked rows', () => {
     await books.addTransfer(books.accountId, bankId, 40_00);
     await deleteAccount(books.database, books.accountId);
     expect(await listRows(books, bankId)).toMatchObject([
-      { transferId: null, otherAccountName: null, runningBalance: 40_00 },
+      { transferId: null, category: null, otherAccountName: null, runningBalance: 40_00 },
     ]);
   });
 });

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, ne, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Orm } from '../database';
@@ -25,6 +25,8 @@ interface LedgerRowQuery {
 const otherEntries = alias(entries, 'other_entries');
 
 export async function selectLedgerRows(orm: Orm, { condition, order, limit }: LedgerRowQuery): Promise<LedgerRow[]> {
+  // Categories are few, so the rows share them instead of each carrying a copy of their columns.
+  const categoriesById = new Map((await selectCategories(orm)).map((category) => [category.id, category]));
   const sortBy = order === 'asc' ? asc : desc;
   const query = orm
     .select({
@@ -36,7 +38,7 @@ export async function selectLedgerRows(orm: Orm, { condition, order, limit }: Le
       note: entries.note,
       expenseId: entries.expenseId,
       transferId: entries.transferId,
-      categoryId: expenses.categoryId,
+      category: sql`${expenses.categoryId}`.mapWith((categoryId: string) => categoriesById.get(categoryId) ?? null),
       otherAccountName: accounts.name,
     })
     .from(entries)
@@ -45,11 +47,5 @@ export async function selectLedgerRows(orm: Orm, { condition, order, limit }: Le
     .leftJoin(accounts, eq(accounts.id, otherEntries.accountId))
     .where(condition)
     .orderBy(sortBy(entries.date), sortBy(entries.sequenceNumber));
-  const rows = await (limit === undefined ? query : query.limit(limit));
-
-  // Categories are few, so the rows share them instead of each carrying a copy of their columns.
-  const categoriesById = new Map<string | null, Category>(
-    (await selectCategories(orm)).map((category) => [category.id, category]),
-  );
-  return rows.map(({ categoryId, ...row }) => ({ ...row, category: categoriesById.get(categoryId) ?? null }));
+  return limit === undefined ? query : query.limit(limit);
 }
