@@ -14,7 +14,7 @@ import { type Language, LANGUAGES } from '@/src/shared/lib/language';
 import { MAX_AMOUNT } from '@/src/shared/lib/money';
 
 import { createTestBooks, type TestBooks } from '../support/books';
-import { createDocumentContext, createRowLabels, insertEntries } from '../support/reports';
+import { createDocumentContext, createRowLabels, insertEntries, insertExpenses } from '../support/reports';
 import { getLines, type PdfPage, printDocument } from './support/pdf';
 import { test } from './support/test';
 
