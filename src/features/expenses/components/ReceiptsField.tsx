@@ -66,7 +66,7 @@ export function ReceiptsField({ control, attachment, onRemove }: ReceiptsFieldPr
 }
 
 const useStyles = defineStyles((colors) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   addButton: {
     ...THUMBNAIL_FRAME,
     borderStyle: 'dashed',

@@ -1,14 +1,16 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Vendor } from '@/src/data/records';
-import { Notice } from '@/src/shared/feedback/Notice';
 import { Sheet, type SheetVisibility } from '@/src/shared/feedback/Sheet';
 import { type Option, OptionList } from '@/src/shared/forms/OptionList';
 import { SearchInput } from '@/src/shared/forms/SearchInput';
+import { AppText } from '@/src/shared/ui/AppText';
 import { Button } from '@/src/shared/ui/Button';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { CATEGORY_COLORS } from '@/src/theme/categoryColors';
+import { spacing } from '@/src/theme/tokens';
 
 import { useVendorCaption } from '../hooks/useVendorCaption';
 import { searchVendors } from '../lib/vendorSearch';
@@ -77,8 +79,18 @@ function VendorOptions({
         value={vendorId}
         onSelect={onSelect}
       />
-      {isSearchable && matches.length === 0 && <Notice kind="info" message={t('vendors.noMatch.title')} />}
-      {hiddenCount > 0 && <Notice kind="info" message={t('vendors.hiddenCount', { count: hiddenCount })} />}
+      {isSearchable && matches.length === 0 && <ListFootnote message={t('vendors.noMatch.title')} />}
+      {hiddenCount > 0 && <ListFootnote message={t('vendors.hiddenCount', { count: hiddenCount })} />}
     </>
   );
 }
+
+function ListFootnote({ message }: { message: string }): ReactNode {
+  return (
+    <AppText aria-live="polite" color="secondaryText" align="center" style={styles.footnote}>
+      {message}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ footnote: { paddingVertical: spacing.sm } });
