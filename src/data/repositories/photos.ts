@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 
 import type { FileStore } from '@/src/services/fileStore';
 
@@ -6,13 +6,18 @@ import type { Database, Orm } from '../database';
 import { receiptPhotos, vendors } from '../schema';
 import { getDraftPhotoPaths, selectFormDrafts } from './formDrafts';
 
-async function selectReferencedPaths(orm: Orm): Promise<Set<string | null>> {
+/** Returns the photo file names that vendors and receipts reference. */
+export async function selectPhotoPaths(orm: Orm): Promise<string[]> {
   const rows = await orm
-    .select({ path: vendors.photoPath })
+    .select({ path: sql<string>`${vendors.photoPath}` })
     .from(vendors)
     .where(isNotNull(vendors.photoPath))
     .unionAll(orm.select({ path: receiptPhotos.path }).from(receiptPhotos));
-  return new Set([...rows.map((row) => row.path), ...getDraftPhotoPaths(await selectFormDrafts(orm))]);
+  return rows.map((row) => row.path);
+}
+
+async function selectReferencedPaths(orm: Orm): Promise<Set<string>> {
+  return new Set([...(await selectPhotoPaths(orm)), ...getDraftPhotoPaths(await selectFormDrafts(orm))]);
 }
 
 /** Deletes each file of `paths` that no receipt, vendor or saved form draft names. */
