@@ -51,6 +51,15 @@ describe('a new category', () => {
     expect((await listCategories(database))[1]).toMatchObject({ color: CATEGORY_COLORS.brown, icon: 'sheep' });
   });
 
+  test('is selected in the form that requested it', async () => {
+    await launchApp((await createTestBooks()).services, '/expense/form');
+    await pressControl('More');
+    await pressControl('New category');
+    await fillField('Name', 'Livestock');
+    await pressControl('Save');
+    expect(screen.getByRole('radio', { name: 'Livestock' })).toBeChecked();
+  });
+
   test('starts with the least used colour', async () => {
     await openCategories();
     await pressControl('Add category');

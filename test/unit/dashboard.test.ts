@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listAccounts, setAccountArchived } from '@/src/data/repositories/accounts';
 import { getCurrency } from '@/src/data/repositories/currencies';
