@@ -38,7 +38,8 @@ export function acceptTypedText(field: z.ZodMiniString<string>): z.ZodMiniType<s
 }
 
 export const idField = z.guid('choice_required');
-export const dateField = z.iso.date();
+/** A day of the years 1900 to 2199. Far outside them, the calendar conversions fail. */
+export const dateField = z.iso.date().check(z.regex(/^(19|20|21)/));
 export const timestampField = z.iso.datetime();
 export const amountField = z.int().check(z.minimum(1), z.maximum(MAX_AMOUNT));
 export const signedAmountField = z.int().check(z.minimum(-MAX_AMOUNT), z.maximum(MAX_AMOUNT));
