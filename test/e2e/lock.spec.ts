@@ -24,7 +24,7 @@ async function enableLock(page: Page) {
   await getButton(page, 'Set a passcode').click();
   await enterPasscode(page, 'Choose a new passcode');
   await enterPasscode(page, 'Enter it once more');
-  await page.getByText('App lock is on').waitFor();
+  await page.getByRole('switch', { name: 'App lock', checked: true, includeHidden: true }).waitFor();
 }
 
 test('the lock covers an open sheet and a toast', async ({ page }) => {
