@@ -9,9 +9,20 @@ async function openConnection() {
     executeForRawResultAsync: jest.fn().mockResolvedValue({ getAllAsync: async () => [['AFN', 2]] }),
     finalizeAsync: jest.fn(),
   };
-  (openDatabaseAsync as jest.Mock).mockResolvedValue({ prepareAsync: async () => statement });
-  return { statement, connection: await expoSqlDriver.open() };
+  const database = { execAsync: jest.fn(), prepareAsync: async () => statement };
+  (openDatabaseAsync as jest.Mock).mockResolvedValue(database);
+  return { database, statement, connection: await expoSqlDriver.open() };
 }
+
+test('shares no native connection with an earlier open', async () => {
+  await openConnection();
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith('sarjam.db', { useNewConnection: true });
+});
+
+test('waits for a lock that another connection holds', async () => {
+  const { database } = await openConnection();
+  expect(database.execAsync).toHaveBeenCalledWith('pragma busy_timeout = 5000');
+});
 
 test('binds the parameters and returns positional rows', async () => {
   const { statement, connection } = await openConnection();
