@@ -65,6 +65,10 @@ describe('the Android release manifest', () => {
     });
   });
 
+  test('keeps the system keyboard hidden at launch', () => {
+    expect(manifest.application![0]!.activity![0]!.$['android:windowSoftInputMode']).toBe('stateHidden|adjustResize');
+  });
+
   test('declares the whatsapp scheme', () => {
     const intentData = manifest.queries.flatMap(({ intent = [] }) => intent).flatMap(({ data = [] }) => data);
     expect(intentData).toContainEqual({ $: { 'android:scheme': 'whatsapp' } });
