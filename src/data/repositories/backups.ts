@@ -3,7 +3,8 @@ import { sql } from 'drizzle-orm';
 import type { Database, Orm } from '../database';
 import { requireRow } from '../ruleError';
 import { accounts, entries, expenses, receiptPhotos, settings, vendors } from '../schema';
-import { type RowBatch, scanBooks, selectPhotoPaths } from './snapshot';
+import { selectPhotoPaths } from './photos';
+import { type RowBatch, scanBooks } from './snapshot';
 
 export interface RecordCounts {
   accounts: number;

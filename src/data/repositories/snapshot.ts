@@ -1,6 +1,6 @@
 // Reads and replaces the books as a whole. Rows cross the driver as one JSON text a batch, which avoids a native
 // conversion for each value and bounds the memory in use.
-import { getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { buildSearchText } from '@/src/shared/lib/searchText';
@@ -8,6 +8,7 @@ import { buildSearchText } from '@/src/shared/lib/searchText';
 import type { Database, Orm } from '../database';
 import type { Account, Category, Currency, Entry, Expense, ReceiptPhoto, Vendor } from '../records';
 import { accounts, categories, currencies, entries, expenses, receiptPhotos, settings, vendors } from '../schema';
+import { selectPhotoPaths } from './photos';
 import type { Settings } from './settings';
 
 /** Each array is in insertion order. */
@@ -47,17 +48,10 @@ const TABLES: Record<TableName, SQLiteTable> = {
 };
 
 const TABLE_NAMES = Object.keys(TABLES) as TableName[];
-const BATCH_SIZE = 1000;
-
-/** Returns the photo file names that vendors and receipts reference. */
-export async function selectPhotoPaths(orm: Orm): Promise<string[]> {
-  const photos = await orm
-    .select({ path: sql<string>`${vendors.photoPath}` })
-    .from(vendors)
-    .where(isNotNull(vendors.photoPath))
-    .unionAll(orm.select({ path: receiptPhotos.path }).from(receiptPhotos));
-  return photos.map((photo) => photo.path);
-}
+/** Small enough that a phone parses and validates one batch between two progress updates. */
+const SCAN_BATCH_SIZE = 1_000;
+/** Each statement journals every index page that it touches, so fewer statements are faster. */
+const INSERT_BATCH_SIZE = 10_000;
 
 /** Passes every row of every table to `handleBatch`, in insertion order. */
 export async function scanBooks(orm: Orm, handleBatch: (batch: RowBatch) => Promise<void>): Promise<void> {
@@ -74,7 +68,7 @@ export async function scanBooks(orm: Orm, handleBatch: (batch: RowBatch) => Prom
     for (;;) {
       const [batch] = await orm.values<[string, number, number]>(sql`
         select json_group_array(json_array${values}), count(*), max(row_id)
-        from (select rowid as row_id, * from ${TABLES[table]} where rowid > ${cursor} order by rowid limit ${BATCH_SIZE})
+        from (select rowid as row_id, * from ${TABLES[table]} where rowid > ${cursor} order by rowid limit ${SCAN_BATCH_SIZE})
         having count(*) > 0`);
       if (!batch) break;
       const [rowsJson, rowCount, lastRowId] = batch;
@@ -88,8 +82,8 @@ async function insertRows(orm: Orm, table: SQLiteTable, records: Record<string, 
   const fields = Object.entries(getTableColumns(table));
   const names = fields.map(([, column]) => sql.identifier(column.name));
   const values = sql.raw(fields.map((_, index) => `record ->> ${index}`).join(', '));
-  for (let start = 0; start < records.length; start += BATCH_SIZE) {
-    const rows = records.slice(start, start + BATCH_SIZE).map((record) => fields.map(([key]) => record[key]));
+  for (let start = 0; start < records.length; start += INSERT_BATCH_SIZE) {
+    const rows = records.slice(start, start + INSERT_BATCH_SIZE).map((record) => fields.map(([key]) => record[key]));
     // Without `materialized`, SQLite would serialize and parse each record again for every column.
     await orm.run(sql`
       with batch as materialized (select jsonb(value) as record from json_each(${JSON.stringify(rows)}))
