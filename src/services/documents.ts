@@ -7,7 +7,7 @@ export interface PickedFile {
 
 export interface PickedDirectory {
   /**
-   * Copies `fileName` from the temporary directory and verifies the copy. It never replaces an existing file.
+   * Copies `fileName` from the temporary directory and verifies its size. It never replaces an existing file.
    * If the copy fails, or `reportProgress` rejects, the partial file is deleted.
    */
   saveFile(fileName: string, reportProgress: (fraction: number) => Promise<void>): Promise<void>;

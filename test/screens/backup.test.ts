@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { getSettings, updateSettings } from '@/src/data/repositories/settings';
 import { MAX_JSON_SIZE } from '@/src/features/backup/lib/backupFormat';
 
+import { createFakeServices } from '../fakes/services';
 import { flushUpdates, launchApp, pressControl } from '../support/app';
-import { createBackupBytes, createCompleteBooks, readBooks } from '../support/backups';
+import { createBackupBytes, createCompleteBooks, readBooks, readRecords, restoreBytes } from '../support/backups';
 import { createTestBooks, failStatements, type TestBooks } from '../support/books';
 import { editBackup, setDeclaredJsonSize } from '../support/editedBackups';
 
@@ -40,7 +42,7 @@ function blockPhotoReads({ services }: TestBooks) {
 describe('making a backup', () => {
   test('says that whoever has the file can read it', async () => {
     await openBackupScreen();
-    expect(screen.getByText(/Anyone who has the file can read your books/)).toBeOnTheScreen();
+    expect(screen.getByText(/Anyone who has a backup file can read it/)).toBeOnTheScreen();
   });
 
   test('saves one file to the phone, and keeps no second copy', async () => {
@@ -57,6 +59,15 @@ describe('making a backup', () => {
     await pressControl('Done');
     expect(screen.getByText('Last made today')).toBeOnTheScreen();
     expect(screen.getByText('It holds everything in your books.')).toBeOnTheScreen();
+  });
+
+  test('saves once when the button is pressed twice', async () => {
+    const { services } = await openBackupScreen();
+    const button = screen.getByRole('button', { name: 'Save to phone' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await pressControl('Done');
+    expect(services.documents.savedFiles).toHaveLength(1);
   });
 
   test('makes nothing when the directory picker is cancelled', async () => {
@@ -123,7 +134,7 @@ describe('restoring', () => {
     await pressControl('Restore from a backup');
     expect(await screen.findByText(/^The backup of 5 January 2027 will replace/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Expenses: 3 now, 2 in the backup')).toBeOnTheScreen();
-    expect(screen.getByText('This backup has fewer records than you have now.')).toBeOnTheScreen();
+    expect(screen.getByText('This backup has fewer records.')).toBeOnTheScreen();
   });
 
   test('changes nothing and keeps no copy when the confirmation is cancelled', async () => {
@@ -142,6 +153,21 @@ describe('restoring', () => {
     await pressControl('Replace with backup');
     expect(await screen.findByText('Your books are restored')).toBeOnTheScreen();
     expect(await readBooks(books)).toEqual(await readBooks(source));
+  });
+
+  test('displays the restored receipts and vendor photo from another document directory', async () => {
+    const services = await createFakeServices({ containerUri: 'file:///other' });
+    const books = await createTestBooks({ services });
+    await restoreBytes(books, backupBytes);
+    const { expenses, receiptPhotos, vendors } = await readRecords(books.database);
+
+    const displayedUris = new Set<string>();
+    for (const url of [`/expense/form?expenseId=${expenses[0]!.id}`, `/vendors/${vendors[0]!.id}`]) {
+      await launchApp(services, url);
+      for (const image of screen.UNSAFE_getAllByType(Image)) displayedUris.add(image.props.source.uri);
+    }
+    const paths = [vendors[0]!.photoPath, ...receiptPhotos.map((receipt) => receipt.path)];
+    expect(displayedUris).toEqual(new Set(paths.map((path) => `file:///other/documents/photos/${path}`)));
   });
 
   test('dates the backup in the Solar Hijri calendar in Dari', async () => {

@@ -4,9 +4,8 @@ export const backup = {
   restoreHint: 'Replaces the books on this phone',
   share: 'Share backup',
   save: 'Save to phone',
-  contentNotice:
-    'A backup is one file with all your records and photos. You need it if you lose or change this phone, so keep a copy somewhere else.',
-  privacyNotice: 'Anyone who has the file can read your books. The app lock does not protect it.',
+  explanation: 'A backup is one file with all your records and photos. Keep a copy off this phone.',
+  privacyNotice: 'Anyone who has a backup file can read it, even if the app lock is on.',
   keepOpen: 'Keep Sarjam open until this is finished.',
   backupCancelled: 'Cancelled. No backup was made.',
   restoreCancelled: 'Cancelled. Your books have not changed.',
@@ -69,7 +68,7 @@ export const backup = {
     current: 'Now',
     backup: 'Backup',
     row: '{{name}}: {{currentCount, digits}} now, {{backupCount, digits}} in the backup',
-    fewerRecords: 'This backup has fewer records than you have now.',
+    fewerRecords: 'This backup has fewer records.',
   },
   saved: {
     title: 'Backup saved',

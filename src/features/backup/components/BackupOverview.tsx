@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { RecordCounts } from '@/src/data/repositories/backups';
 import { SettingsRow } from '@/src/features/settings/components/SettingsRow';
@@ -9,8 +10,10 @@ import { Notice } from '@/src/shared/feedback/Notice';
 import { Columns } from '@/src/shared/layout/Columns';
 import { ScreenFooter } from '@/src/shared/layout/ScreenFooter';
 import { ScrollContent } from '@/src/shared/layout/ScrollContent';
+import { AppText } from '@/src/shared/ui/AppText';
 import { Button } from '@/src/shared/ui/Button';
 import { RowGroup } from '@/src/shared/ui/RowGroup';
+import { spacing } from '@/src/theme/tokens';
 
 import type { TaskName } from '../hooks/backupTasks';
 import { hasUserData } from '../lib/backupStatus';
@@ -39,8 +42,10 @@ export function BackupOverview({ counts, onStartTask }: BackupOverviewProps): Re
     <>
       <ScrollContent>
         <BackupStatusCard counts={counts} />
-        <Notice kind="info" message={t('backup.contentNotice')} />
         <Notice kind="warning" message={t('backup.privacyNotice')} />
+        <AppText color="secondaryText" style={styles.explanation}>
+          {t('backup.explanation')}
+        </AppText>
         <RowGroup>
           <SettingsRow
             icon="backup-restore"
@@ -64,3 +69,5 @@ export function BackupOverview({ counts, onStartTask }: BackupOverviewProps): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({ explanation: { paddingHorizontal: spacing.xs } });

@@ -69,6 +69,6 @@ export function CountComparison({ currentCounts, backupCounts }: CountComparison
 
 const styles = StyleSheet.create({
   comparison: { gap: spacing.sm, paddingBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
   cell: { flex: 1 },
 });

@@ -49,7 +49,9 @@ async function unpackEntry(zip: JSZip, { name, size, crc32 }: IndexEntry, handle
 /** Opens a backup file and checks its declared sizes. Only the volume of the entry last unpacked is in memory. */
 export async function openArchive(directory: FileDirectory, fileName: string): Promise<Archive> {
   const readRange = (range: ByteRange): Promise<Uint8Array> => directory.read(fileName, range);
-  const index = await readArchiveIndex(readRange, (await directory.getSize(fileName)) ?? 0);
+  const fileSize = await directory.getSize(fileName);
+  if (fileSize === null) throw new Error(`fileName=${fileName} must exist`);
+  const index = await readArchiveIndex(readRange, fileSize);
 
   let loaded: { volume: ByteRange; zip: JSZip } | undefined;
   const entries = index.map((entry): ArchiveEntry => ({
