@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, ne, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Orm } from '../database';
@@ -22,6 +22,20 @@ interface LedgerRowQuery {
   limit?: number;
 }
 
+/** The columns that `selectLedgerRows` selects, in order. */
+type LedgerValues = [
+  id: string,
+  sequenceNumber: number,
+  date: string,
+  kind: Entry['kind'],
+  amount: number,
+  note: string,
+  expenseId: string | null,
+  transferId: string | null,
+  categoryId: string | null,
+  otherAccountName: string | null,
+];
+
 const otherEntries = alias(entries, 'other_entries');
 
 export async function selectLedgerRows(orm: Orm, { condition, order, limit }: LedgerRowQuery): Promise<LedgerRow[]> {
@@ -38,7 +52,7 @@ export async function selectLedgerRows(orm: Orm, { condition, order, limit }: Le
       note: entries.note,
       expenseId: entries.expenseId,
       transferId: entries.transferId,
-      category: sql`${expenses.categoryId}`.mapWith((categoryId: string) => categoriesById.get(categoryId) ?? null),
+      categoryId: expenses.categoryId,
       otherAccountName: accounts.name,
     })
     .from(entries)
@@ -47,5 +61,13 @@ export async function selectLedgerRows(orm: Orm, { condition, order, limit }: Le
     .leftJoin(accounts, eq(accounts.id, otherEntries.accountId))
     .where(condition)
     .orderBy(sortBy(entries.date), sortBy(entries.sequenceNumber));
-  return limit === undefined ? query : query.limit(limit);
+
+  // Drizzle's generic row mapping costs as much as the query itself, so the rows are built from positional values.
+  const rows = (await (limit === undefined ? query : query.limit(limit)).values()) as LedgerValues[];
+  return rows.map(
+    ([id, sequenceNumber, date, kind, amount, note, expenseId, transferId, categoryId, otherAccountName]) => {
+      const category = categoryId === null ? null : (categoriesById.get(categoryId) ?? null);
+      return { id, sequenceNumber, date, kind, amount, note, expenseId, transferId, category, otherAccountName };
+    },
+  );
 }
