@@ -19,7 +19,7 @@ const DOM_GLOBALS = ['window', 'document', 'navigator', 'localStorage', 'global'
 const RESTRICTED_IMPORTS = [
   { name: 'react-native', importNames: ['Modal', 'Alert'], message: 'It draws above the lock. Use Sheet.' },
   { name: 'expo/fetch', message: 'The app has no network code.' },
-  { name: 'zod', message: 'Import zod/mini, which is smaller.' },
+  ...['zod', 'zod/mini', 'zod/v4'].map((name) => ({ name, message: 'It bundles every locale. Import zod/v3.' })),
   ...['date-fns', 'date-fns-jalali', '@expo/vector-icons'].map((name) => ({ name, message: 'Import by subpath.' })),
 ];
 

@@ -1,5 +1,5 @@
 // Field rules, declared once for tables, records and forms. An issue message is a key of `errors.fields`.
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_AMOUNT } from '@/src/shared/lib/money';
 import { normalizeUserText } from '@/src/shared/lib/userText';
@@ -24,29 +24,37 @@ export const TEXT_LIMITS = {
 
 export const MAX_RECEIPT_COUNT = 3;
 
-export function createOptionalTextField(maxLength: number): z.ZodMiniString<string> {
-  return z.string().check(z.maxLength(maxLength, 'text_too_long'));
+export function createOptionalTextField(maxLength: number): z.ZodString {
+  return z.string().max(maxLength, 'text_too_long');
 }
 
-export function createRequiredTextField(maxLength: number): z.ZodMiniString<string> {
-  return createOptionalTextField(maxLength).check(z.minLength(1, 'required'));
+export function createRequiredTextField(maxLength: number): z.ZodString {
+  return createOptionalTextField(maxLength).min(1, 'required');
 }
 
 /** Accepts text as typed or pasted, and normalizes it before `field` checks it. */
-export function acceptTypedText(field: z.ZodMiniString<string>): z.ZodMiniType<string, string> {
-  return z.pipe(z.string().check(z.overwrite(normalizeUserText)), field);
+export function acceptTypedText(field: z.ZodString): z.ZodType<string> {
+  return z.string().transform(normalizeUserText).pipe(field);
 }
 
-export const idField = z.guid('choice_required');
+/** Like `z.enum`, for a list that is computed and so is not typed as a tuple. */
+export function createChoiceField<Value extends string>(values: Value[]): z.ZodType<Value> {
+  return z.custom<Value>((value) => values.includes(value));
+}
+
+export const idField = z.string().uuid('choice_required');
 /** A day of the years 1900 to 2199. Far outside them, the calendar conversions fail. */
-export const dateField = z.iso.date().check(z.regex(/^(19|20|21)/));
-export const timestampField = z.iso.datetime();
-export const amountField = z.int().check(z.minimum(1), z.maximum(MAX_AMOUNT));
-export const signedAmountField = z.int().check(z.minimum(-MAX_AMOUNT), z.maximum(MAX_AMOUNT));
-export const positiveIntegerField = z.int().check(z.minimum(1));
+export const dateField = z
+  .string()
+  .date()
+  .regex(/^(19|20|21)/);
+export const timestampField = z.string().datetime();
+export const amountField = z.number().int().min(1).max(MAX_AMOUNT);
+export const signedAmountField = z.number().int().min(-MAX_AMOUNT).max(MAX_AMOUNT);
+export const positiveIntegerField = z.number().int().safe().min(1);
 export const noteField = createOptionalTextField(TEXT_LIMITS.note);
 export const reportHeaderNameField = createOptionalTextField(TEXT_LIMITS.reportHeaderName);
-export const currencyCodeField = z.string().check(z.regex(/^[A-Z]{3,5}$/, 'currency_code_format'));
+export const currencyCodeField = z.string().regex(/^[A-Z]{3,5}$/, 'currency_code_format');
 
 /** A file name in the photo directory. It has no path separator, so it cannot point outside that directory. */
-export const photoPathField = z.string().check(z.regex(/^[\w-]{1,64}\.jpg$/));
+export const photoPathField = z.string().regex(/^[\w-]{1,64}\.jpg$/, 'photo_path_format');

@@ -1,9 +1,10 @@
 // The stored records. Repositories derive their input schemas from these, and restore validates against them.
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   ACCOUNT_TYPES,
   amountField,
+  createChoiceField,
   createOptionalTextField,
   createRequiredTextField,
   currencyCodeField,
@@ -23,12 +24,13 @@ export const currencySchema = z.object({
   code: currencyCodeField,
   name: createRequiredTextField(TEXT_LIMITS.currencyName),
   // Amount fields ignore the symbol, so it must not be readable as part of a number.
-  symbol: createOptionalTextField(TEXT_LIMITS.currencySymbol).check(
-    z.regex(/^([\p{L}\p{Sc}][^\p{N}]*)?$/u, 'currency_symbol_format'),
+  symbol: createOptionalTextField(TEXT_LIMITS.currencySymbol).regex(
+    /^([\p{L}\p{Sc}][^\p{N}]*)?$/u,
+    'currency_symbol_format',
   ),
-  decimals: z.int().check(z.minimum(0), z.maximum(3)),
-  presetKey: z.nullable(z.enum(CURRENCY_PRESET_KEYS)),
-  lastPaymentAccountId: z.nullable(idField),
+  decimals: z.number().int().min(0).max(3),
+  presetKey: createChoiceField(CURRENCY_PRESET_KEYS).nullable(),
+  lastPaymentAccountId: idField.nullable(),
   createdAt: timestampField,
 });
 
@@ -52,8 +54,8 @@ export const entrySchema = z.object({
   amount: amountField,
   date: dateField,
   note: noteField,
-  expenseId: z.nullable(idField),
-  transferId: z.nullable(idField),
+  expenseId: idField.nullable(),
+  transferId: idField.nullable(),
   createdAt: timestampField,
   updatedAt: timestampField,
 });
@@ -61,9 +63,9 @@ export const entrySchema = z.object({
 export const categorySchema = z.object({
   id: idField,
   name: createRequiredTextField(TEXT_LIMITS.categoryName),
-  color: z.string().check(z.regex(/^#[0-9a-f]{6}$/i)),
-  icon: z.enum(CATEGORY_ICONS),
-  presetKey: z.nullable(z.enum(CATEGORY_PRESET_KEYS)),
+  color: z.string().regex(/^#[0-9a-f]{6}$/i),
+  icon: createChoiceField(CATEGORY_ICONS),
+  presetKey: createChoiceField(CATEGORY_PRESET_KEYS).nullable(),
   archived: z.boolean(),
 });
 
@@ -71,8 +73,8 @@ export const vendorSchema = z.object({
   id: idField,
   name: createRequiredTextField(TEXT_LIMITS.vendorName),
   /** E.164, or empty. */
-  whatsapp: z.string().check(z.regex(/^(\+[1-9]\d{4,14})?$/, 'phone_number_invalid')),
-  photoPath: z.nullable(photoPathField),
+  whatsapp: z.string().regex(/^(\+[1-9]\d{4,14})?$/, 'phone_number_invalid'),
+  photoPath: photoPathField.nullable(),
   archived: z.boolean(),
 });
 
@@ -84,7 +86,7 @@ export const expenseSchema = z.object({
   amount: amountField,
   date: dateField,
   categoryId: idField,
-  vendorId: z.nullable(idField),
+  vendorId: idField.nullable(),
   description: noteField,
   createdAt: timestampField,
   updatedAt: timestampField,
@@ -96,7 +98,7 @@ export const photoSchema = z.object({
   height: positiveIntegerField,
 });
 
-export const receiptPhotoSchema = z.extend(photoSchema, { id: idField, expenseId: idField });
+export const receiptPhotoSchema = photoSchema.extend({ id: idField, expenseId: idField });
 
 export type Currency = z.infer<typeof currencySchema>;
 export type Account = z.infer<typeof accountSchema>;

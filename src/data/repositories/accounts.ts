@@ -1,5 +1,5 @@
 import { and, eq, getTableColumns, inArray, lt, type SQL, sql } from 'drizzle-orm';
-import * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { checkSafeAmount } from '@/src/shared/lib/money';
 
@@ -11,10 +11,9 @@ import { requireRow, RuleError } from '../ruleError';
 import { accounts, currencies, entries } from '../schema';
 import { writeBooks } from '../writeBooks';
 
-export const accountInputSchema = z.extend(
-  z.pick(accountSchema, { type: true, currencyCode: true, openingBalance: true, openingDate: true }),
-  { name: acceptTypedText(accountSchema.shape.name) },
-);
+export const accountInputSchema = accountSchema
+  .pick({ type: true, currencyCode: true, openingBalance: true, openingDate: true })
+  .extend({ name: acceptTypedText(accountSchema.shape.name) });
 
 export type AccountInput = z.infer<typeof accountInputSchema>;
 

@@ -1,5 +1,5 @@
 import { and, eq, ne } from 'drizzle-orm';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { presets as englishPresets } from '@/src/i18n/en/presets';
 import { getLeastUsedColor } from '@/src/theme/categoryColors';

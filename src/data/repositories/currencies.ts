@@ -1,5 +1,5 @@
 import { eq, ne } from 'drizzle-orm';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Database, Orm, Transaction } from '../database';
 import { getInsertionOrder, hasRows } from '../expressions';
@@ -11,7 +11,7 @@ import { accounts, currencies, expenses } from '../schema';
 import { writeBooks } from '../writeBooks';
 
 export const currencyInputSchema = z.object({
-  code: z.pipe(z.string().check(z.toUpperCase()), acceptTypedText(currencyCodeField)),
+  code: z.string().toUpperCase().pipe(acceptTypedText(currencyCodeField)),
   name: acceptTypedText(currencySchema.shape.name),
   symbol: acceptTypedText(currencySchema.shape.symbol),
   decimals: currencySchema.shape.decimals,

@@ -1,5 +1,5 @@
 import { eq, min } from 'drizzle-orm';
-import * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import type { IsoDate } from '@/src/shared/lib/isoDate';
 
@@ -11,10 +11,9 @@ import { accounts, entries } from '../schema';
 import { writeBooks } from '../writeBooks';
 import { selectAccount } from './accounts';
 
-export const entryInputSchema = z.extend(
-  z.pick(entrySchema, { accountId: true, kind: true, amount: true, date: true }),
-  { note: acceptTypedText(noteField) },
-);
+export const entryInputSchema = entrySchema
+  .pick({ accountId: true, kind: true, amount: true, date: true })
+  .extend({ note: acceptTypedText(noteField) });
 
 export type EntryInput = z.infer<typeof entryInputSchema>;
 

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { buildSearchText } from '@/src/shared/lib/searchText';
 
@@ -15,16 +15,15 @@ import { selectCategory } from './categories';
 import { upsertEntry } from './entries';
 import { selectVendor } from './vendors';
 
-export const expenseInputSchema = z.extend(
-  z.pick(expenseSchema, { currencyCode: true, amount: true, date: true, categoryId: true, vendorId: true }),
-  {
+export const expenseInputSchema = expenseSchema
+  .pick({ currencyCode: true, amount: true, date: true, categoryId: true, vendorId: true })
+  .extend({
     description: acceptTypedText(noteField),
     /** "Paid from": the account that gets a linked withdrawal. */
-    paymentAccountId: z.nullable(idField),
+    paymentAccountId: idField.nullable(),
     /** The files must exist in the photo directory before the rows are written. */
-    receipts: z.array(photoSchema).check(z.maxLength(MAX_RECEIPT_COUNT)),
-  },
-);
+    receipts: z.array(photoSchema).max(MAX_RECEIPT_COUNT),
+  });
 
 export type ExpenseInput = z.infer<typeof expenseInputSchema>;
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Database, Orm } from '../database';
 import { currencyCodeField, dateField, idField, MAX_RECEIPT_COUNT, photoPathField } from '../fields';
@@ -12,19 +12,19 @@ const expenseValuesSchema = z.object({
   amount: z.string(),
   date: dateField,
   categoryId: z.string(),
-  vendorId: z.nullable(idField),
+  vendorId: idField.nullable(),
   description: z.string(),
-  paymentAccountId: z.nullable(z.string()),
-  receipts: z.array(photoSchema).check(z.maxLength(MAX_RECEIPT_COUNT)),
+  paymentAccountId: z.string().nullable(),
+  receipts: z.array(photoSchema).max(MAX_RECEIPT_COUNT),
 });
 
-const vendorValuesSchema = z.object({ name: z.string(), whatsapp: z.string(), photoPath: z.nullable(photoPathField) });
+const vendorValuesSchema = z.object({ name: z.string(), whatsapp: z.string(), photoPath: photoPathField.nullable() });
 
-const draftFields = { recordId: z.optional(idField), isPickerOpen: z.boolean() };
+const draftFields = { recordId: idField.optional(), isPickerOpen: z.boolean() };
 
 const formDraftsSchema = z.object({
-  expense: z.optional(z.object({ ...draftFields, values: expenseValuesSchema })),
-  vendor: z.optional(z.object({ ...draftFields, values: vendorValuesSchema })),
+  expense: z.object({ ...draftFields, values: expenseValuesSchema }).optional(),
+  vendor: z.object({ ...draftFields, values: vendorValuesSchema }).optional(),
 });
 
 export interface DraftValues {

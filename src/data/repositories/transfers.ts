@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Database, Orm, Transaction } from '../database';
 import { acceptTypedText, amountField, dateField, type EntryKind, idField, noteField } from '../fields';

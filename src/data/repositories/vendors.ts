@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Database, Orm } from '../database';
 import { getInsertionOrder, hasRows } from '../expressions';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Currency } from '@/src/data/records';
 
@@ -11,18 +11,18 @@ export function getAmountErrorCode(reason: AmountRefusal, currency: Currency): s
 }
 
 /** A form field that holds typed text and yields minor units of `currency`. */
-export function createAmountTextField(currency: Currency, { allowZero = false } = {}): z.ZodMiniType<number, string> {
-  return z.pipe(
-    z.string(),
-    z.transform((text, context) => {
-      const result = parseAmount(text, { ...getAmountFormat(currency), allowZero });
-      if (result.isValid) return result.amount;
-      // An empty field shows a zero.
-      if (allowZero && result.reason === 'empty') return 0;
-      context.issues.push({ code: 'custom', message: getAmountErrorCode(result.reason, currency), input: text });
-      return z.NEVER;
-    }),
-  );
+export function createAmountTextField(
+  currency: Currency,
+  { allowZero = false } = {},
+): z.ZodType<number, z.ZodTypeDef, string> {
+  return z.string().transform((text, context) => {
+    const result = parseAmount(text, { ...getAmountFormat(currency), allowZero });
+    if (result.isValid) return result.amount;
+    // An empty field shows a zero.
+    if (allowZero && result.reason === 'empty') return 0;
+    context.addIssue({ code: 'custom', message: getAmountErrorCode(result.reason, currency) });
+    return z.NEVER;
+  });
 }
 
 /** Returns the minor units typed so far, or null while `text` is not a positive amount. */

@@ -148,7 +148,7 @@ describe('invalid records', () => {
     ['currencies', 0, { lastPaymentAccountId: UNKNOWN_ID }, 'lastPaymentAccountId'],
     ['categories', 0, { archived: true }, 'active category'],
     ['vendors', 0, { photoPath: '../x' }, 'photoPath'],
-    ['receiptPhotos', 0, { path: '../x.jpg' }, 'invalid_format'],
+    ['receiptPhotos', 0, { path: '../x.jpg' }, 'photo_path_format'],
     ['receiptPhotos', 0, { expenseId: UNKNOWN_ID }, 'reference'],
   ])('refuses %s[%i] with %j', async (table, index, changes, detail) => {
     const bytes = await editBackup(oneVolume, ({ getRecords }) => Object.assign(getRecords(table)[index]!, changes));

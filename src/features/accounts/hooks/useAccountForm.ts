@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { dateField } from '@/src/data/fields';
 import type { Account, Currency } from '@/src/data/records';
@@ -48,20 +48,21 @@ export interface AccountFormState {
 function createFormSchema(
   currency: Currency,
   firstEntryDate: IsoDate | null,
-): z.ZodMiniType<AccountInput, AccountFormValues> {
-  return z.pipe(
-    z.extend(z.omit(accountInputSchema, { openingBalance: true }), {
+): z.ZodType<AccountInput, z.ZodTypeDef, AccountFormValues> {
+  return accountInputSchema
+    .omit({ openingBalance: true })
+    .extend({
       openingAmount: createAmountTextField(currency, { allowZero: true }),
       openingSign: z.enum(BALANCE_SIGNS),
-      openingDate: dateField.check(
-        z.refine((date) => firstEntryDate === null || date <= firstEntryDate, 'opening_date_after_first_entry'),
+      openingDate: dateField.refine(
+        (date) => firstEntryDate === null || date <= firstEntryDate,
+        'opening_date_after_first_entry',
       ),
-    }),
-    z.transform(({ openingAmount, openingSign, ...input }) => ({
+    })
+    .transform(({ openingAmount, openingSign, ...input }) => ({
       ...input,
       openingBalance: openingSign === 'negative' ? -openingAmount : openingAmount,
-    })),
-  );
+    }));
 }
 
 export function useAccountFormSource(accountId: string | undefined): UseQueryResult<AccountFormSource> {

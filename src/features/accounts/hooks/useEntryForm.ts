@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
 
 import type { EntryKind } from '@/src/data/fields';
 import type { Entry } from '@/src/data/records';
@@ -54,7 +53,7 @@ export function useEntryForm({ account, entry }: EntryFormSource, initialKind: E
   const today = useToday();
   const actions = useFormActions();
   const form = useForm<EntryFormValues, unknown, EntryInput>({
-    resolver: zodResolver(z.extend(entryInputSchema, { amount: createAmountTextField(account.currency) })),
+    resolver: zodResolver(entryInputSchema.extend({ amount: createAmountTextField(account.currency) })),
     defaultValues: {
       accountId: account.id,
       kind: entry?.kind ?? initialKind,

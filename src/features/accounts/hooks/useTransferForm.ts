@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { type AccountWithBalance, listAccounts } from '@/src/data/repositories/accounts';
 import {
@@ -49,27 +49,24 @@ export interface TransferFormState {
 }
 
 /** Each amount is parsed in its account's currency, so the schema depends on the selected `sides`. */
-function createFormSchema(sides: TransferSides): z.ZodMiniType<TransferInput, TransferFormValues> {
-  const unusedAmountField = z.pipe(
-    z.string(),
-    z.transform(() => null),
-  );
-  return z.pipe(
-    z.extend(z.pick(transferInputSchema, { date: true, note: true }), {
+function createFormSchema(sides: TransferSides): z.ZodType<TransferInput, z.ZodTypeDef, TransferFormValues> {
+  const unusedAmountField = z.string().transform(() => null);
+  return transferInputSchema
+    .pick({ date: true, note: true })
+    .extend({
       sourceAccount: z.custom<AccountWithBalance>(),
       destinationAccount: z.custom<AccountWithBalance>(),
       sourceAmount: createAmountTextField(sides.sourceAccount.currency),
       destinationAmount: isExchange(sides)
         ? createAmountTextField(sides.destinationAccount.currency)
         : unusedAmountField,
-    }),
-    z.transform(({ sourceAccount, destinationAccount, destinationAmount, ...input }) => ({
+    })
+    .transform(({ sourceAccount, destinationAccount, destinationAmount, ...input }) => ({
       ...input,
       sourceAccountId: sourceAccount.id,
       destinationAccountId: destinationAccount.id,
       destinationAmount: destinationAmount ?? input.sourceAmount,
-    })),
-  );
+    }));
 }
 
 /** The query's data is null while there are fewer than two accounts to transfer between. */

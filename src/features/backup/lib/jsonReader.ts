@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { reportHeaderNameField, timestampField } from '@/src/data/fields';
 import {
@@ -28,15 +28,17 @@ const headerSchema = z.object({
 
 const batchSchema = z.object({ table: z.string(), columns: z.array(z.string()), rows: z.array(z.array(z.unknown())) });
 
-const recordsSchema = z.strictObject({
-  currencies: z._default(z.array(currencySchema), []),
-  accounts: z._default(z.array(accountSchema), []),
-  categories: z._default(z.array(categorySchema), []),
-  vendors: z._default(z.array(vendorSchema), []),
-  expenses: z._default(z.array(expenseSchema), []),
-  entries: z._default(z.array(entrySchema), []),
-  receiptPhotos: z._default(z.array(receiptPhotoSchema), []),
-});
+const recordsSchema = z
+  .object({
+    currencies: z.array(currencySchema).default([]),
+    accounts: z.array(accountSchema).default([]),
+    categories: z.array(categorySchema).default([]),
+    vendors: z.array(vendorSchema).default([]),
+    expenses: z.array(expenseSchema).default([]),
+    entries: z.array(entrySchema).default([]),
+    receiptPhotos: z.array(receiptPhotoSchema).default([]),
+  })
+  .strict();
 
 export type BackupHeader = z.infer<typeof headerSchema>;
 

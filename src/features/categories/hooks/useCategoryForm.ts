@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Database } from '@/src/data/database';
 import { CATEGORY_PRESETS } from '@/src/data/presets';
@@ -61,7 +61,7 @@ export function useCategoryForm(source: CategoryFormSource, requestId: string | 
   const [isArchived, setIsArchived] = useState(category?.archived ?? false);
 
   const { name, color, icon } = categoryInputSchema.shape;
-  const uniqueName = name.check(z.refine((value) => !isCategoryNameTaken(value, otherCategories), 'name_taken'));
+  const uniqueName = name.refine((value) => !isCategoryNameTaken(value, otherCategories), 'name_taken');
   const form = useForm<CategoryFormValues>({
     resolver: zodResolver(z.object({ name: uniqueName, color, icon })),
     defaultValues: {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { CurrencyPresetKey } from '@/src/data/presets';
 import type { Currency } from '@/src/data/records';
@@ -59,7 +59,7 @@ export function useCurrencyForm({ currency, otherCodes }: CurrencyFormSource): C
   const actions = useFormActions();
 
   const { code, name, symbol, decimals } = currencyInputSchema.shape;
-  const uniqueCode = code.check(z.refine((value) => !otherCodes.includes(value), 'currency_code_taken'));
+  const uniqueCode = code.refine((value) => !otherCodes.includes(value), 'currency_code_taken');
   const form = useForm<CurrencyFormValues>({
     resolver: zodResolver(z.object({ code: uniqueCode, name, symbol, decimals })),
     defaultValues: currency ? convertToFormValues(currency, language) : NEW_CURRENCY_VALUES,

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import * as z from 'zod/mini';
 
 import type { Currency } from '@/src/data/records';
 import { type ExpenseDetails, type ExpenseInput, expenseInputSchema } from '@/src/data/repositories/expenses';
@@ -65,7 +64,7 @@ export function useExpenseValues(options: ExpenseFormOptions): ExpenseValuesStat
         `currencyCode=${values.currencyCode}`,
       );
       const paymentAccountId = resolvePayment({ ...values, currency }, choices.accounts).account?.id ?? null;
-      const schema = z.extend(expenseInputSchema, { amount: createAmountTextField(currency) });
+      const schema = expenseInputSchema.extend({ amount: createAmountTextField(currency) });
       return zodResolver(schema)({ ...values, paymentAccountId }, context, resolverOptions);
     },
   });

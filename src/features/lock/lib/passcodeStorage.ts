@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { SecureStore } from '@/src/services/secureStore';
 
@@ -9,12 +9,15 @@ export const CREDENTIAL_KEY = 'lock.credential';
 export const ATTEMPTS_KEY = 'lock.attempts';
 
 const credentialSchema = z.object({ salt: z.string(), hash: z.string() });
-const attemptsSchema = z.object({ failedCount: z.int(), lockUntil: z.nullable(z.int()) });
+const attemptsSchema = z.object({
+  failedCount: z.number().int().safe(),
+  lockUntil: z.number().int().safe().nullable(),
+});
 
 export type Credential = z.infer<typeof credentialSchema>;
 
 /** Returns null for a missing or malformed item, and rejects if the store cannot be read. */
-async function readItem<Item>(store: SecureStore, key: string, schema: z.ZodMiniType<Item>): Promise<Item | null> {
+async function readItem<Item>(store: SecureStore, key: string, schema: z.ZodType<Item>): Promise<Item | null> {
   const json = await store.getItem(key);
   if (json === null) return null;
   try {

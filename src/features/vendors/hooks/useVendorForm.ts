@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Vendor } from '@/src/data/records';
 import type { DraftValues } from '@/src/data/repositories/formDrafts';
@@ -23,8 +23,11 @@ import { useLanguage } from '@/src/stores/language';
 
 import { parsePhoneNumber } from '../lib/phoneNumberParser';
 
-const vendorFormSchema = z.extend(vendorInputSchema, {
-  whatsapp: z.pipe(z.pipe(z.string(), z.transform(parsePhoneNumber)), z.string('phone_number_invalid')),
+const vendorFormSchema = vendorInputSchema.extend({
+  whatsapp: z
+    .string()
+    .transform(parsePhoneNumber)
+    .pipe(z.string({ message: 'phone_number_invalid' })),
 });
 
 export type VendorFormControl = Control<DraftValues['vendor'], unknown, VendorInput>;
