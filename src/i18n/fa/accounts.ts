@@ -17,7 +17,7 @@ export const accounts: typeof english = {
   empty: {
     title: 'پول شما کجاست؟',
     message: 'صندوق، حساب بانکی و صرافی خود را اضافه کنید و بیلانس آن‌ها را اینجا ببینید.',
-    action: 'افزودن یک حساب',
+    action: 'افزودن حساب جدید',
   },
   form: {
     newTitle: 'حساب جدید',

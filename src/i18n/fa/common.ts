@@ -39,7 +39,7 @@ export const common: typeof english = {
     },
   },
   discard: {
-    title: 'تغییرات ثبت نشود؟',
+    title: 'بدون ثبت بسته شود؟',
     message: 'آنچه اینجا نوشته‌اید هنوز ثبت نشده است.',
     confirm: 'بستن بدون ثبت',
     cancel: 'ادامه می‌دهم',

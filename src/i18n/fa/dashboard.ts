@@ -11,7 +11,7 @@ export const dashboard: typeof english = {
     sarafi: 'صرافی',
   },
   noAccountInCurrency: 'به این واحد پول حساب فعال ندارید',
-  addAccount: 'افزودن یک حساب',
+  addAccount: 'افزودن حساب جدید',
   spentInMonth: 'مصارف ماه {{month}}',
   noSpendingInMonth: 'در ماه {{month}} مصرفی ثبت نشده',
   spentThisMonth: 'مصارف این ماه',
@@ -33,6 +33,6 @@ export const dashboard: typeof english = {
   noExpenses: {
     title: 'ببینید پول کجا مصرف می‌شود',
     message: 'مصارف خود را ثبت کنید تا هر ماه را به تفکیک کتگوری اینجا ببینید.',
-    action: 'افزودن یک مصرف',
+    action: 'ثبت مصرف',
   },
 };

@@ -5,7 +5,7 @@ export const journals: typeof english = {
   openReports: 'راپورها',
   monthCount_one: '{{count, digits}} مصرف در ماه {{month}}',
   monthCount_other: '{{count, digits}} مصرف در ماه {{month}}',
-  nothingSpent: 'در ماه {{month}} مصرفی نشده',
+  nothingSpent: 'در ماه {{month}} مصرفی ثبت نشده',
   moreCategories: '{{categoryCount, digits}} کتگوری دیگر',
   journalTitle: 'روزنامچه {{currency, isolate}}',
   search: 'جستجو در مصارف',
@@ -18,12 +18,12 @@ export const journals: typeof english = {
   filters: {
     category: 'کتگوری',
     allCategories: 'همه کتگوری‌ها',
-    allVendors: 'همه فروشنده‌ها',
+    allVendors: 'همه فروشندگان',
   },
   empty: {
     title: 'هنوز مصرفی ثبت نشده',
     message: 'هر چه به این واحد پول مصرف کنید، روز به روز اینجا می‌آید.',
-    action: 'افزودن یک مصرف',
+    action: 'ثبت مصرف',
   },
   noMatch: {
     title: 'مصرفی پیدا نشد',
