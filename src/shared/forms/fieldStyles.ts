@@ -18,5 +18,6 @@ export const useFieldStyles = defineStyles((colors) => ({
   stretched: { flexGrow: 1 },
   focusedFrame: { borderColor: colors.primary },
   invalidFrame: { borderColor: colors.negative },
-  body: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs },
+  // The font draws above the middle of its line, so even padding would crowd the label against the border.
+  body: { flex: 1, justifyContent: 'center', paddingTop: 7, paddingBottom: 1 },
 }));
