@@ -11,6 +11,7 @@ import {
 const SAMPLE_URLS = {
   'Sample shop in English': '/?sample=shop',
   'Sample shop in Dari': '/?sample=shop&language=fa',
+  'Longest names, largest amounts': '/?sample=extremes',
   'Ten years of generated books': '/?sample=large',
   'Reset to First run': '/?sample=none',
 };

@@ -51,6 +51,8 @@ input:not([type='checkbox']) {
   display: grid;
   gap: 8px;
   width: 260px;
+  max-height: 100vh;
+  overflow-y: auto;
 }
 
 .preview h1,

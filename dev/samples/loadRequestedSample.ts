@@ -10,13 +10,17 @@ import { convertToIsoDate } from '@/src/shared/lib/isoDate';
 import { saveLayoutDirection } from '../services/deviceLocale';
 import { clearSavedPhotos, createBrowserFileStore } from '../services/fileStore';
 import { createMemorySqlDriver, saveDatabaseFile } from '../services/sqlDriver';
+import { writeExtremeSample } from './extremes';
 import { writeGeneratedSample } from './generatedSample';
+import { writeLongStatementSample } from './longStatement';
 import type { SampleWriter } from './sampleContext';
 import { writeShopSample } from './shop';
 
 const SAMPLE_WRITERS: Record<string, SampleWriter> = {
   empty: async () => {},
   shop: writeShopSample,
+  extremes: writeExtremeSample,
+  longStatement: writeLongStatementSample,
   small: (context) => writeGeneratedSample(context, 'small'),
   large: (context) => writeGeneratedSample(context, 'large'),
 };

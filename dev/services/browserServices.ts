@@ -1,9 +1,9 @@
-import { systemClock } from '@/src/services/clock';
 import { expoCryptography } from '@/src/services/expo/cryptography';
 import type { Services } from '@/src/services/services';
 import { createFakeHaptics } from '@/test/fakes/haptics';
 
 import { browserLifecycle } from './appLifecycle';
+import { browserClock } from './clock';
 import { browserLocale } from './deviceLocale';
 import { createBrowserDocuments } from './documents';
 import { createBrowserFileStore } from './fileStore';
@@ -13,12 +13,13 @@ import { browserPhotoPicker } from './photoPicker';
 import { createBrowserPrinter } from './printer';
 import { createBrowserSharing } from './sharing';
 import { createBrowserSqlDriver } from './sqlDriver';
+import { addSimulatedFaults } from './sqlFaults';
 
 export async function createBrowserServices(): Promise<Services> {
   const files = await createBrowserFileStore();
   return {
     ...createBrowserLockServices(),
-    clock: systemClock,
+    clock: browserClock,
     cryptography: expoCryptography,
     documents: createBrowserDocuments(files),
     files,
@@ -29,6 +30,6 @@ export async function createBrowserServices(): Promise<Services> {
     photoPicker: browserPhotoPicker,
     printer: createBrowserPrinter(),
     sharing: createBrowserSharing(files),
-    sqlDriver: await createBrowserSqlDriver(),
+    sqlDriver: addSimulatedFaults(await createBrowserSqlDriver()),
   };
 }

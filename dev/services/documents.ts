@@ -1,6 +1,7 @@
 import type { Documents } from '@/src/services/documents';
 import type { FileStore } from '@/src/services/fileStore';
 
+import { waitWhileSimulated } from '../simulation';
 import { chooseFile, downloadFile } from './fileDialogs';
 
 export function createBrowserDocuments(files: FileStore): Documents {
@@ -15,7 +16,10 @@ export function createBrowserDocuments(files: FileStore): Documents {
     },
     // The browser's download directory stands in for the one that a user picks.
     pickDirectory: async () => ({
-      saveFile: async (fileName) => downloadFile(fileName, await files.temporary.read(fileName)),
+      async saveFile(fileName) {
+        await waitWhileSimulated('exportsStall');
+        downloadFile(fileName, await files.temporary.read(fileName));
+      },
     }),
   };
 }

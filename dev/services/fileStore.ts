@@ -3,6 +3,8 @@ import { createStore, clear, del, entries, set } from 'idb-keyval';
 import type { FileDirectory, FileStore } from '@/src/services/fileStore';
 import { createFakeFileDirectory } from '@/test/fakes/fileStore';
 
+import { isSimulated } from '../simulation';
+
 const photoStore = createStore('photos', 'files');
 
 export function clearSavedPhotos(): Promise<void> {
@@ -43,6 +45,6 @@ export async function createBrowserFileStore(): Promise<FileStore> {
   return {
     photos: await createPhotoDirectory(),
     temporary: createFakeFileDirectory('temporary'),
-    getFreeSpace: async () => null,
+    getFreeSpace: async () => (isSimulated('storageFull') ? 0 : null),
   };
 }

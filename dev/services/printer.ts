@@ -5,6 +5,8 @@ import { PAPER, type Printer } from '@/src/services/printer';
 import { FONT_ASSETS } from '@/src/theme/fontAssets';
 import { fontFamilies } from '@/src/theme/typography';
 
+import { failIfSimulated, waitWhileSimulated } from '../simulation';
+
 /** The hidden frame that holds the last printed document: its HTML in `srcdoc`, and its file name in `title`. */
 const FRAME_ID = 'printed-document';
 
@@ -41,7 +43,11 @@ export function createBrowserPrinter(): Printer {
       },
       cssPageMargin: PAPER.margin,
     }),
-    createPdf: async (html, fileName) => void htmlByFileName.set(fileName, html),
+    async createPdf(html, fileName) {
+      await waitWhileSimulated('exportsStall');
+      failIfSimulated('storageFull');
+      htmlByFileName.set(fileName, html);
+    },
     printPdf: openPrintDialog,
   };
 }

@@ -1,10 +1,15 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { Toaster } from 'sonner-native';
+
+import { durations } from '@/src/theme/tokens';
 
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { useIsAnySheetOpen } from './Sheet';
+
+const TOAST_ANIMATION = { enter: FadeInUp.duration(durations.medium), exit: FadeOutUp.duration(durations.short) };
 
 /** Draws sheets and toasts above `children`. Neither uses a native window, so a sibling view can cover both. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
@@ -17,7 +22,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
       <ConfirmationSheet />
       <PortalHost name="root" />
       <View style={styles.toasts}>
-        <Toaster position="top-center" visibleToasts={1} fullWindowOverlay={false} />
+        <Toaster position="top-center" visibleToasts={1} animation={TOAST_ANIMATION} fullWindowOverlay={false} />
       </View>
     </PortalProvider>
   );
