@@ -14,8 +14,13 @@ body {
 }
 
 /* React Native swaps left and right alignment for Text in a mirrored layout, but not for TextInput. */
-:not(input, textarea)[style*='text-align: left'] {
-  text-align: start !important;
+[dir='rtl'] :not(input, textarea)[style*='text-align: left'] {
+  text-align: right !important;
+}
+
+/* Like Android, take a text's direction from its first letter. A browser would truncate a Latin name at its start. */
+[dir='rtl'] [dir='auto']:not(input, textarea) {
+  unicode-bidi: plaintext;
 }
 
 /* A phone draws no focus ring on a text input, and no permanent scroll bar. */

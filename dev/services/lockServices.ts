@@ -22,7 +22,7 @@ const biometrics: Biometrics = {
 };
 
 const secureStore: SecureStore = {
-  getItem: async (key) => (await get<string>(key)) ?? null,
+  getItem: async (key) => (isSimulated('secureStoreReset') ? null : ((await get<string>(key)) ?? null)),
   setItem: (key, value) => set(key, value),
   deleteItem: (key) => del(key),
 };

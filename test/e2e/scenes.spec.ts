@@ -4,7 +4,7 @@ import { SCENES } from './scenes/catalogue';
 import { findControlsWithoutRole, findUnnamedControls, findUntranslatedText } from './scenes/support/audit';
 import { DEVICE_LOCALES, runScene } from './scenes/support/scene';
 
-test.use({ locale: DEVICE_LOCALES.fa, contextOptions: { reducedMotion: 'reduce' } });
+test.use({ locale: DEVICE_LOCALES.fa });
 
 for (const scene of SCENES) {
   test(`${scene.name} is accessible, wholly in Dari, and logs nothing`, async ({ page }) => {

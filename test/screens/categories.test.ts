@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listCategories, setCategoryArchived } from '@/src/data/repositories/categories';
 import { CATEGORY_COLORS } from '@/src/theme/categoryColors';
@@ -13,11 +13,19 @@ async function openCategories() {
 }
 
 describe('the list', () => {
-  test('moves a suggestion into the list with one tap', async () => {
+  test('adds a suggestion to the list with one tap', async () => {
     await openCategories();
+    await pressControl(/^Suggestions for a shop/);
     await pressControl('Wages');
-    expect(within(screen.getByLabelText('Suggestions for a shop')).queryByText('Wages')).toBeNull();
+    await pressControl('Done');
     expect(screen.getByRole('button', { name: 'Wages' })).toBeOnTheScreen();
+  });
+
+  test('keeps an added suggestion among the chips, as selected', async () => {
+    await openCategories();
+    await pressControl(/^Suggestions for a shop/);
+    await pressControl('Wages');
+    expect(screen.getByRole('button', { name: 'Wages' })).toBeSelected();
   });
 
   test('shows an archived category only when the toggle is on', async () => {

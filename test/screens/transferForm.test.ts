@@ -188,6 +188,22 @@ describe('a saved exchange', () => {
     expect(await getBalance(safeId)).toBe(1_600_00);
   });
 
+  test('cannot be swapped while it uses an archived account', async () => {
+    const { database, safeId, openSavedTransfer } = await createExchange();
+    await setAccountArchived(database, safeId, true);
+    await openSavedTransfer();
+    expect(screen.getByRole('button', { name: 'Swap the accounts' })).toBeDisabled();
+  });
+
+  test('does not offer its archived source as the destination', async () => {
+    const { database, safeId, openSavedTransfer } = await createExchange();
+    await setAccountArchived(database, safeId, true);
+    await openSavedTransfer();
+    await pressControl('To');
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+    expect(screen.queryByRole('radio', { name: /Home safe/ })).toBeNull();
+  });
+
   test('asks before discarding a changed account', async () => {
     await (await createExchange()).openSavedTransfer();
     await selectAccount('To', 'Azizi');

@@ -35,6 +35,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={role === 'radio' ? isSelected : undefined}
+      aria-selected={role === 'button' && isSelected ? true : undefined}
       style={styles.target}
       onPress={() => onPress()}
     >

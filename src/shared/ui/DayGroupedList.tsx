@@ -1,16 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { defineStyles } from '@/src/theme/defineStyles';
-import { contentColumn, radii, spacing } from '@/src/theme/tokens';
+import { contentColumn, spacing } from '@/src/theme/tokens';
 
 import { useDateLabelContext } from '../hooks/useDateContext';
 import { SectionHeader } from '../layout/SectionHeader';
 import { formatDayHeading } from '../lib/dateFormat';
 import type { IsoDate } from '../lib/isoDate';
-import { Divider } from './Divider';
+import { CardSlice } from './CardSlice';
 
 interface DatedRow {
   id: string;
@@ -38,7 +37,6 @@ export function DayGroupedList<Row extends DatedRow>({
   header,
   footer,
 }: DayGroupedListProps<Row>): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFirstOfDay = (row: Row, index: number): boolean => rows[index - 1]?.date !== row.date;
 
@@ -53,10 +51,9 @@ export function DayGroupedList<Row extends DatedRow>({
         return (
           <View style={styles.column}>
             {isFirst && <DayHeading date={row.date} total={renderDayTotal?.(row)} />}
-            <View style={[styles.cardSlice, isFirst && styles.cardTop, isLast && styles.cardBottom]}>
-              {!isFirst && <Divider />}
+            <CardSlice isFirst={isFirst} isLast={isLast}>
               {renderRow(row)}
-            </View>
+            </CardSlice>
           </View>
         );
       }}
@@ -73,7 +70,6 @@ export function DayGroupedList<Row extends DatedRow>({
 }
 
 function DayHeading({ date, total }: { date: IsoDate; total: ReactNode }): ReactNode {
-  const styles = useStyles();
   const dateContext = useDateLabelContext();
   return (
     <View style={styles.heading}>
@@ -82,16 +78,7 @@ function DayHeading({ date, total }: { date: IsoDate; total: ReactNode }): React
   );
 }
 
-const useStyles = defineStyles((colors) => ({
+const styles = StyleSheet.create({
   column: contentColumn,
   heading: { paddingTop: spacing.md, paddingBottom: 10 },
-  cardSlice: {
-    paddingHorizontal: spacing.lg,
-    borderStartWidth: 1,
-    borderEndWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  cardTop: { borderTopWidth: 1, borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
-  cardBottom: { borderBottomWidth: 1, borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
-}));
+});

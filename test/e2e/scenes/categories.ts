@@ -5,11 +5,13 @@ export const CATEGORY_SCENES: Scene[] = [
     name: 'categories',
     sample: 'empty',
     path: '/categories',
-    async run({ t, pressControl, fillField, captureState }) {
+    async run({ t, pressControl, pressRow, fillField, captureState }) {
       const foodName = t('presets.categories.food');
       await captureState('list', t('categories.suggestions.shop'));
+      await pressRow(t('categories.suggestions.household'));
       await pressControl(foodName);
       await captureState('suggestion-added', t('categories.suggestions.added', { name: foodName }));
+      await pressControl(t('common.done'));
       await pressControl(t('presets.categories.general'));
       await captureState('edit', t('categories.color'));
       await pressControl(t('common.close'));

@@ -46,8 +46,7 @@ export const LOCK_SCENES: Scene[] = [
       await captureState('settings', t('lock.changePasscode'));
       await pressControl(t('lock.title'), 'switch');
       await captureState('disable', t('lock.enterCurrentPasscode'));
-      await emitLifecycleState(app, 'background');
-      await emitLifecycleState(app, 'active');
+      await page.reload();
       await captureState('locked-with-biometrics', t('lock.forgot.title'));
     },
   },
@@ -60,6 +59,9 @@ export const LOCK_SCENES: Scene[] = [
       await pressControl(t('lock.introduction.continue'));
       await choosePasscode(app, PASSCODE);
       await getButton(page, t('lock.changePasscode')).waitFor();
+      await emitLifecycleState(app, 'inactive');
+      await expect(getButton(page, t('lock.changePasscode'))).toBeHidden();
+      await captureState('privacy-cover', null);
       await emitLifecycleState(app, 'background');
       await emitLifecycleState(app, 'active');
       await pressControl(t('lock.forgot.title'));

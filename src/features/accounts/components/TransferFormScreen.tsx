@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TEXT_LIMITS } from '@/src/data/fields';
+import type { AccountWithBalance } from '@/src/data/repositories/accounts';
 import { CalculatorKeypad } from '@/src/shared/forms/CalculatorKeypad';
 import { DateField } from '@/src/shared/forms/DateField';
 import { FormLoader } from '@/src/shared/forms/FormLoader';
@@ -37,7 +38,7 @@ export function TransferFormScreen({ transferId, sourceAccountId }: TransferForm
 
 function TransferForm({ source }: { source: TransferFormSource }): ReactNode {
   const { t } = useTranslation();
-  const { transfer, accounts } = source;
+  const { transfer, accounts, initialSides } = source;
   const { form, actions, updateSides, saveTransfer, removeTransfer } = useTransferForm(source);
   const { control } = form;
   const [sourceAccount, destinationAccount] = useWatch({ control, name: ['sourceAccount', 'destinationAccount'] });
@@ -46,12 +47,22 @@ function TransferForm({ source }: { source: TransferFormSource }): ReactNode {
   const keypadSide = hasTwoAmounts ? focusedSide : 'source';
   const keypadAccount = keypadSide === 'source' ? sourceAccount : destinationAccount;
 
+  // An archived account keeps the entry that it has, but takes no other, so it cannot change sides.
+  const canSwap = !sourceAccount.archived && !destinationAccount.archived;
+
+  function listSelectableAccounts(side: TransferSide): AccountWithBalance[] {
+    const otherAccount = side === 'source' ? destinationAccount : sourceAccount;
+    return accounts.filter(({ id, archived }) =>
+      archived ? id === initialSides[`${side}Account`].id : canSwap || id !== otherAccount.id,
+    );
+  }
+
   const [sourceCard, destinationCard] = TRANSFER_SIDES.map((side) => (
     <TransferSideCard
       key={side}
       control={control}
       side={side}
-      accounts={accounts}
+      accounts={listSelectableAccounts(side)}
       isAmountEditable={side === 'source' || hasTwoAmounts}
       isActive={side === keypadSide}
       onAmountFocus={() => setFocusedSide(side)}
@@ -80,7 +91,12 @@ function TransferForm({ source }: { source: TransferFormSource }): ReactNode {
       <View>
         {sourceCard}
         <View style={styles.swapButton}>
-          <RoundButton icon="swap-vertical" label={t('transfers.swap')} onPress={() => updateSides(swapSides)} />
+          <RoundButton
+            icon="swap-vertical"
+            label={t('transfers.swap')}
+            isDisabled={!canSwap}
+            onPress={() => updateSides(swapSides)}
+          />
         </View>
         {destinationCard}
       </View>

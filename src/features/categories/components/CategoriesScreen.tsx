@@ -17,7 +17,7 @@ import { RowGroup } from '@/src/shared/ui/RowGroup';
 import { useLanguage } from '@/src/stores/language';
 
 import { useCategories } from '../hooks/useCategories';
-import { CategorySuggestions } from './CategorySuggestions';
+import { SuggestionRow } from './SuggestionRow';
 
 export function CategoriesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -41,8 +41,8 @@ function CategorySections({ categories }: { categories: Category[] }): ReactNode
       <CategoryRows categories={categories.filter((category) => !category.archived)} />
       <ArchivedToggle archivedCount={archivedCategories.length} isOn={showArchived} onChange={setShowArchived} />
       {showArchived && archivedCategories.length > 0 && <CategoryRows categories={archivedCategories} />}
-      <CategorySuggestions group="household" categories={categories} />
-      <CategorySuggestions group="shop" categories={categories} />
+      <SuggestionRow group="household" categories={categories} />
+      <SuggestionRow group="shop" categories={categories} />
     </ScrollContent>
   );
 }

@@ -14,7 +14,7 @@ import { defineStyles } from '@/src/theme/defineStyles';
 import { sizes, spacing } from '@/src/theme/tokens';
 
 import type { CashOnHand } from '../lib/cashOnHand';
-import { BrandCard } from './BrandCard';
+import { CashCardFrame } from './CashCardFrame';
 
 function getTotalColor(total: number, defaultColor: ColorName = 'onBrand'): ColorName {
   return total < 0 ? 'onBrandNegative' : defaultColor;
@@ -29,14 +29,14 @@ export function CashOnHandCard({ cashByCurrency }: { cashByCurrency: CashOnHand[
     cashByCurrency.find((cash) => cash.subtotals.length > 0);
 
   return (
-    <BrandCard title={t('dashboard.cashOnHand')}>
+    <CashCardFrame>
       {selectedCash && <SelectedCurrencyTotal cash={selectedCash} />}
       {cashByCurrency
         .filter((cash) => cash !== selectedCash)
         .map((cash) => (
           <OtherCurrencyRow key={cash.currency.code} cash={cash} onPress={() => setSelectedCode(cash.currency.code)} />
         ))}
-    </BrandCard>
+    </CashCardFrame>
   );
 }
 

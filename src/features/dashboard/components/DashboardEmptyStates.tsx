@@ -11,7 +11,7 @@ import { Card } from '@/src/shared/ui/Card';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { spacing } from '@/src/theme/tokens';
 
-import { BrandCard } from './BrandCard';
+import { CashCardFrame } from './CashCardFrame';
 
 const openAccountForm = (): void => router.navigate('/account/form');
 const openExpenseForm = (): void => router.navigate('/expense/form');
@@ -31,7 +31,7 @@ export function EmptyDashboard(): ReactNode {
 export function NoAccountsCard(): ReactNode {
   const { t } = useTranslation();
   return (
-    <BrandCard title={t('dashboard.cashOnHand')}>
+    <CashCardFrame>
       <View style={styles.accountsPrompt}>
         <AppText color="onBrand">{t('dashboard.empty.message')}</AppText>
         <Button
@@ -41,7 +41,7 @@ export function NoAccountsCard(): ReactNode {
           onPress={openAccountForm}
         />
       </View>
-    </BrandCard>
+    </CashCardFrame>
   );
 }
 

@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { PhotoSource } from '@/src/services/photoPicker';
-import { Sheet, type SheetVisibility } from '@/src/shared/feedback/Sheet';
-import { Divider } from '@/src/shared/ui/Divider';
-import { IconTile } from '@/src/shared/ui/IconTile';
-import { ListRow } from '@/src/shared/ui/ListRow';
-import { useColors } from '@/src/theme/useColors';
+import { type MenuItem, MenuSheet } from '@/src/shared/feedback/MenuSheet';
+import type { SheetVisibility } from '@/src/shared/feedback/Sheet';
 
 interface PhotoSourceSheetProps extends SheetVisibility {
   title: string;
@@ -18,41 +14,13 @@ interface PhotoSourceSheetProps extends SheetVisibility {
 
 export function PhotoSourceSheet({ isOpen, onClose, title, onSelect, onRemove }: PhotoSourceSheetProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
-
-  function selectSource(source: PhotoSource): void {
-    onClose();
-    onSelect(source);
+  const items: MenuItem[] = [
+    { title: t('photos.sources.camera'), icon: 'camera-outline', onSelect: () => onSelect('camera') },
+    { title: t('photos.sources.library'), icon: 'image-outline', onSelect: () => onSelect('library') },
+  ];
+  if (onRemove) {
+    items.push({ title: t('photos.remove'), icon: 'trash-can-outline', isDestructive: true, onSelect: onRemove });
   }
 
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
-      <View>
-        <ListRow
-          title={t('photos.sources.camera')}
-          leading={<IconTile icon="camera-outline" />}
-          onPress={() => selectSource('camera')}
-        />
-        <Divider />
-        <ListRow
-          title={t('photos.sources.library')}
-          leading={<IconTile icon="image-outline" />}
-          onPress={() => selectSource('library')}
-        />
-        {onRemove && (
-          <>
-            <Divider />
-            <ListRow
-              title={t('photos.remove')}
-              leading={<IconTile icon="trash-can-outline" hexColor={colors.negative} />}
-              onPress={() => {
-                onClose();
-                onRemove();
-              }}
-            />
-          </>
-        )}
-      </View>
-    </Sheet>
-  );
+  return <MenuSheet isOpen={isOpen} onClose={onClose} title={title} items={items} />;
 }

@@ -9,9 +9,9 @@ import { Columns } from '@/src/shared/layout/Columns';
 import { isolateText } from '@/src/shared/lib/direction';
 import { getCurrencyUnit } from '@/src/shared/lib/recordNames';
 import { AppText } from '@/src/shared/ui/AppText';
+import { BrandCard } from '@/src/shared/ui/BrandCard';
 import { Button } from '@/src/shared/ui/Button';
 import { MainFigure } from '@/src/shared/ui/MainFigure';
-import { StarPattern } from '@/src/shared/ui/StarPattern';
 import { useLanguage } from '@/src/stores/language';
 import { defineStyles } from '@/src/theme/defineStyles';
 import { radii, spacing } from '@/src/theme/tokens';
@@ -34,8 +34,7 @@ export function VendorProfileCard({ vendor, totals, currencyCode }: VendorProfil
   const hasNumber = vendor.whatsapp !== '';
 
   return (
-    <View style={styles.card}>
-      <StarPattern size={240} style={styles.pattern} />
+    <BrandCard style={styles.card}>
       <View style={styles.identity}>
         <View style={styles.avatarFrame}>
           <VendorAvatar vendor={vendor} size={64} />
@@ -85,19 +84,12 @@ export function VendorProfileCard({ vendor, totals, currencyCode }: VendorProfil
           />
         )}
       </Columns>
-    </View>
+    </BrandCard>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  card: {
-    gap: spacing.lg,
-    padding: spacing.xl,
-    borderRadius: radii.sheet,
-    overflow: 'hidden',
-    backgroundColor: colors.brandSurface,
-  },
-  pattern: { top: -60, end: -70 },
+  card: { gap: spacing.lg },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   avatarFrame: { padding: 2, borderRadius: radii.pill, backgroundColor: colors.surface },
   titles: { flex: 1 },

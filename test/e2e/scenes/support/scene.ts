@@ -53,10 +53,12 @@ function createSceneDriver(page: Page, language: Language, onState: StateHandler
     },
     setCondition: (condition: SimulatedCondition, isActive: boolean) =>
       page.evaluate((item) => localStorage.setItem(item.condition, String(item.isActive)), { condition, isActive }),
-    /** Waits until `expectedText` is shown, as text or as an accessible name, then reports the state. */
-    async captureState(stateName: string, expectedText: string) {
-      const labelled = page.getByLabel(expectedText, { exact: true }).filter({ visible: true });
-      await expect(getVisibleText(page, expectedText).or(labelled).first(), stateName).toBeVisible();
+    /** Reports the state once `expectedText` is shown, as text or as a name. It is null for a state without text. */
+    async captureState(stateName: string, expectedText: string | null) {
+      if (expectedText !== null) {
+        const labelled = page.getByLabel(expectedText, { exact: true }).filter({ visible: true });
+        await expect(getVisibleText(page, expectedText).or(labelled).first(), stateName).toBeVisible();
+      }
       await onState(stateName);
     },
   };
