@@ -18,8 +18,8 @@ body {
   text-align: right !important;
 }
 
-/* Like Android, take a text's direction from its first letter. A browser would truncate a Latin name at its start. */
-[dir='rtl'] [dir='auto']:not(input, textarea) {
+/* Like Android, take a text's direction from its first letter. Otherwise a name in the other script loses its start. */
+[dir='auto']:not(input, textarea) {
   unicode-bidi: plaintext;
 }
 

@@ -88,16 +88,25 @@ export async function writeExtremeSample(context: SampleContext): Promise<void> 
     await addVendor(`${text.supplier} ${localizeDigits(number, language)}`);
   }
 
-  const bill = { description: text.note, amount: MAX_AMOUNT, date: today };
-  const expense = { ...bill, currencyCode: 'AFN', categoryId, vendorId, paymentAccountId: null, receipts: [] };
+  const bill = { vendorName: text.supplier, description: '', amount: MAX_AMOUNT, date: today };
+  const expense = {
+    description: text.note,
+    amount: MAX_AMOUNT,
+    date: today,
+    currencyCode: 'AFN',
+    categoryId,
+    vendorId,
+    paymentAccountId: null,
+    receipts: [],
+  };
   for (const [index, otherCategoryId] of otherCategoryIds.entries()) {
     const amount = Math.ceil(MAX_AMOUNT / 2 ** index);
     await createExpense(database, { ...expense, categoryId: otherCategoryId, amount, description: '', vendorId: null });
   }
   for (const currencyCode of currencyCodes) await createExpense(database, { ...expense, currencyCode });
 
-  const receipt = await writeReceiptPhoto(context, { ...bill, vendorName: text.supplier });
-  const lostReceipt = await writeReceiptPhoto(context, { ...bill, vendorName: text.supplier });
+  const receipt = await writeReceiptPhoto(context, bill);
+  const lostReceipt = await writeReceiptPhoto(context, bill);
   await createExpense(database, { ...expense, paymentAccountId: bankId, receipts: [receipt, lostReceipt] });
   await files.photos.delete(lostReceipt.path);
 

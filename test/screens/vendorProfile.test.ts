@@ -19,7 +19,7 @@ const openVendor = () => launchApp(books.services, `/vendors/${vendorId}`);
 describe('Message', () => {
   test('acceptance: opens WhatsApp for a vendor saved with a photo and a number', async () => {
     await launchApp(books.services, '/vendors');
-    await pressControl('New vendor');
+    await pressControl('Add vendor');
     await fillField('Name', 'Nasir');
     await fillField('WhatsApp number', '079 123 4567');
     await pressControl('Add photo');

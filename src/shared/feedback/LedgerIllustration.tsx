@@ -8,13 +8,20 @@ import { useColors } from '@/src/theme/useColors';
 
 import { Icon, type IconName } from '../ui/Icon';
 
+interface LedgerIllustrationProps {
+  icon: IconName;
+  isError: boolean;
+  isCompact: boolean;
+}
+
 /** A ledger page with a badge that says what the state is about. */
-export function LedgerIllustration({ icon, isError }: { icon: IconName; isError: boolean }): ReactNode {
+export function LedgerIllustration({ icon, isError, isCompact }: LedgerIllustrationProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
+  const size = isCompact ? 104 : 168;
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={168} height={168} viewBox="0 0 168 168">
+      <Svg width={size} height={size} viewBox="0 0 168 168">
         <Circle cx={84} cy={84} r={84} fill={colors.primaryTint} />
         <Rect x={32} y={22} width={96} height={124} rx={14} fill={colors.brandSurface} transform="rotate(-8 80 84)" />
         <Rect x={38} y={20} width={102} height={128} rx={14} fill={colors.surface} stroke={colors.border} />
@@ -26,8 +33,8 @@ export function LedgerIllustration({ icon, isError }: { icon: IconName; isError:
         />
         <Path d="M56 116h66M56 123h66" stroke={colors.primary} strokeWidth={3} strokeLinecap="round" />
       </Svg>
-      <View style={[styles.badge, isError && styles.errorBadge]}>
-        <Icon name={icon} size={26} color={isError ? 'onNegative' : 'onAccent'} />
+      <View style={[styles.badge, isCompact && styles.compactBadge, isError && styles.errorBadge]}>
+        <Icon name={icon} size={isCompact ? 18 : 26} color={isError ? 'onNegative' : 'onAccent'} />
       </View>
     </View>
   );
@@ -43,5 +50,6 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
+  compactBadge: { end: 0, bottom: 12, padding: 7 },
   errorBadge: { backgroundColor: colors.negative },
 }));

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/src/theme/tokens';
 
@@ -7,20 +7,34 @@ import { AppText } from '../ui/AppText';
 import type { IconName } from '../ui/Icon';
 import { LedgerIllustration } from './LedgerIllustration';
 
+/** In a shorter window, the full picture would push the action out of view. The limit grows with the text size. */
+const MIN_FULL_SIZE_HEIGHT = 660;
+
 interface MessageStateProps extends PropsWithChildren {
   icon: IconName;
   title: string;
   message: string;
   isError?: boolean;
+  /** Makes the state smaller, for a position under other content. */
+  isInline?: boolean;
 }
 
 /** An empty, no-match or error state: a picture, a sentence, and its action buttons as children. */
-export function MessageState({ icon, title, message, isError = false, children }: MessageStateProps): ReactNode {
+export function MessageState({
+  icon,
+  title,
+  message,
+  isError = false,
+  isInline = false,
+  children,
+}: MessageStateProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = isInline || height < MIN_FULL_SIZE_HEIGHT * fontScale;
   return (
-    <View style={styles.state}>
-      <LedgerIllustration icon={icon} isError={isError} />
+    <View style={[styles.state, isCompact && styles.compactState]}>
+      <LedgerIllustration icon={icon} isError={isError} isCompact={isCompact} />
       <View style={styles.group}>
-        <AppText role="heading" variant="title" align="center">
+        <AppText role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
           {title}
         </AppText>
         <AppText color="secondaryText" align="center">
@@ -34,11 +48,15 @@ export function MessageState({ icon, title, message, isError = false, children }
 
 const styles = StyleSheet.create({
   state: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xl,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.xl,
   },
+  compactState: { gap: spacing.md },
   group: { gap: spacing.sm },
 });

@@ -155,6 +155,8 @@ const useStyles = defineStyles((colors) => ({
     pointerEvents: 'none',
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   handle: {

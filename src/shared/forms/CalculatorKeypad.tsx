@@ -8,7 +8,7 @@ import type { Currency } from '@/src/data/records';
 import { useServices } from '@/src/providers/ServicesContext';
 import { useLanguage } from '@/src/stores/language';
 import { defineStyles } from '@/src/theme/defineStyles';
-import { GRID_FONT_SCALE_LIMIT, radii, sizes } from '@/src/theme/tokens';
+import { GRID_FONT_SCALE_LIMIT, radii, sizes, spacing } from '@/src/theme/tokens';
 
 import { type AmountKey, applyAmountKey } from '../lib/amountEditing';
 import { DECIMAL_SEPARATORS, localizeDigits } from '../lib/digits';
@@ -119,5 +119,6 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.background,
   },
   functionKey: { backgroundColor: colors.primaryTint },
-  digit: { fontSize: 22, lineHeight: 32 },
+  // The font draws its digits above the middle of the line.
+  digit: { fontSize: 22, lineHeight: 32, marginTop: spacing.xs },
 }));

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { QueryFallback } from '../feedback/QueryContent';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
+import { FormPlaceholder } from './FormPlaceholder';
 
 interface FormLoaderProps<Data> {
   /** The header's title until the form renders its own. */
@@ -18,7 +19,7 @@ export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Dat
   return (
     <Screen>
       <ScreenHeader title={title} navigation="close" />
-      <QueryFallback query={query} />
+      <QueryFallback query={query} placeholder={<FormPlaceholder />} />
     </Screen>
   );
 }

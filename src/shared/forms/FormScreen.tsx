@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, spacing } from '@/src/theme/tokens';
 
-import { Columns } from '../layout/Columns';
+import { FooterButtons } from '../layout/FooterButtons';
 import { Screen } from '../layout/Screen';
 import { ScreenFooter } from '../layout/ScreenFooter';
 import { ScreenHeader } from '../layout/ScreenHeader';
@@ -56,10 +56,9 @@ export function FormScreen<Values extends FieldValues, Output>({
         <ScreenFooter isRounded={isKeypadVisible}>
           {isKeypadVisible && keypad}
           <View onLayout={(event) => setButtonsHeight(event.nativeEvent.layout.height)}>
-            <Columns>
-              {secondaryButton}
-              <Button label={t('common.save')} isBusy={actions.isWriting} style={styles.saveButton} onPress={onSave} />
-            </Columns>
+            <FooterButtons secondaryButton={secondaryButton}>
+              <Button label={t('common.save')} isBusy={actions.isWriting} onPress={onSave} />
+            </FooterButtons>
           </View>
         </ScreenFooter>
       </KeyboardStickyView>
@@ -70,5 +69,4 @@ export function FormScreen<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   fields: { ...contentColumn, gap: spacing.md, paddingBottom: spacing.lg },
-  saveButton: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import type { Scene } from './support/scene';
 
-const MISSPELLINGS = { en: { typed: 'delivary', corrected: 'delivery' }, fa: { typed: 'ماهوتر', corrected: 'ماهوار' } };
+const MISSPELLINGS = { en: { typed: 'delivary', corrected: 'Delivery' }, fa: { typed: 'ماهوتر', corrected: 'ماهوار' } };
 
 export const JOURNAL_SCENES: Scene[] = [
   {

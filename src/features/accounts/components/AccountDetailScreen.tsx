@@ -55,7 +55,7 @@ export function AccountDetailScreen({ accountId }: { accountId: string }): React
       />
       {isPanelPinned && panel}
       {!detail && !error && <BalancePanelPlaceholder />}
-      <View style={[styles.body, isPanelPinned && styles.roundedBody]}>
+      <View style={[styles.body, (isPanelPinned || !detail) && styles.roundedBody]}>
         {detail ? (
           <AccountLedger detail={detail} header={isPanelPinned ? undefined : panel} onEndReached={query.loadNextPage} />
         ) : (

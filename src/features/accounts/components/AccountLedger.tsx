@@ -80,10 +80,11 @@ function OpeningBalanceRow({ account }: { account: AccountWithBalance }): ReactN
 function NoEntriesState({ account }: { account: AccountWithBalance }): ReactNode {
   const { t } = useTranslation();
   return (
-    <MessageState icon="swap-vertical" title={t('entries.empty.title')} message={t('entries.empty.message')}>
+    <MessageState isInline icon="swap-vertical" title={t('entries.empty.title')} message={t('entries.empty.message')}>
       {!account.archived && (
         <Button
           label={t('entries.empty.action')}
+          icon="plus"
           variant="secondary"
           onPress={() => router.navigate({ pathname: '/entry/form', params: { accountId: account.id } })}
         />

@@ -3,17 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Currency } from '@/src/data/records';
-import { getSignedAmount } from '@/src/data/repositories/entries';
 import type { LedgerPageRow } from '@/src/data/repositories/ledger';
 import type { LedgerRow } from '@/src/data/repositories/ledgerRows';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListRow } from '@/src/shared/ui/ListRow';
-import { getBalanceColor, Money } from '@/src/shared/ui/Money';
 import { useLanguage } from '@/src/stores/language';
 import { CATEGORY_COLORS } from '@/src/theme/categoryColors';
 import { useColors } from '@/src/theme/useColors';
 
 import { getEntryDescription } from '../lib/entryDescription';
+import { EntryAmounts } from './EntryAmounts';
 
 interface EntryRowProps {
   row: LedgerPageRow;
@@ -35,24 +34,7 @@ export function EntryRow({ row, accountId, currency }: EntryRowProps): ReactNode
     <ListRow
       {...getEntryDescription(row, { t, language })}
       leading={<EntryTile row={row} />}
-      trailing={
-        <>
-          <Money
-            amount={getSignedAmount(row)}
-            currency={currency}
-            color={row.kind === 'deposit' ? 'positive' : 'text'}
-            showUnit={false}
-            showPlusSign
-          />
-          <Money
-            amount={row.runningBalance}
-            currency={currency}
-            variant="caption"
-            color={getBalanceColor(row.runningBalance, 'secondaryText')}
-            showUnit={false}
-          />
-        </>
-      }
+      trailing={<EntryAmounts entry={row} balance={row.runningBalance} currency={currency} />}
       onPress={() => router.navigate(getFormHref(row, accountId))}
     />
   );

@@ -37,15 +37,15 @@ export function TransferAccountPicker({ label, account, accounts, onSelect }: Tr
       <Touchable style={[styles.picker, { flexBasis }]} onPress={() => setIsSheetOpen(true)}>
         {showTile && <AccountTile type={account.type} />}
         <View style={styles.text}>
-          <AppText variant="caption" color="secondaryText">
-            {label}
-          </AppText>
-          <View style={styles.nameRow}>
-            <AppText variant="bodyBold" numberOfLines={2} style={styles.text}>
-              {account.name}
+          <View style={styles.labelRow}>
+            <AppText variant="caption" color="secondaryText">
+              {label}
             </AppText>
-            <Icon name="chevron-down" size={18} />
+            <Icon name="chevron-down" size={16} color="secondaryText" />
           </View>
+          <AppText variant="bodyBold" numberOfLines={2}>
+            {account.name}
+          </AppText>
         </View>
       </Touchable>
       <OptionSheet
@@ -61,14 +61,15 @@ export function TransferAccountPicker({ label, account, accounts, onSelect }: Tr
 }
 
 const styles = StyleSheet.create({
+  // The name takes the spare width of a line that it shares with the amount.
   picker: {
-    flexGrow: 1,
+    flexGrow: 100,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   text: { flexShrink: 1 },
 });

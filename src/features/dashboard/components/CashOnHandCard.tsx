@@ -22,7 +22,6 @@ function getTotalColor(total: number, defaultColor: ColorName = 'onBrand'): Colo
 
 /** Opens on the first currency that has an active account. */
 export function CashOnHandCard({ cashByCurrency }: { cashByCurrency: CashOnHand[] }): ReactNode {
-  const { t } = useTranslation();
   const [selectedCode, setSelectedCode] = useState<string>();
   const selectedCash =
     cashByCurrency.find((cash) => cash.currency.code === selectedCode) ??

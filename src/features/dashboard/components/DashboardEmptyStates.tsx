@@ -21,7 +21,7 @@ export function EmptyDashboard(): ReactNode {
   return (
     <MessageState icon="plus" title={t('dashboard.empty.title')} message={t('dashboard.empty.message')}>
       <Button label={t('dashboard.empty.action')} icon="wallet-plus-outline" onPress={openAccountForm} />
-      <Button label={t('dashboard.noExpenses.action')} variant="secondary" onPress={openExpenseForm} />
+      <Button label={t('dashboard.noExpenses.action')} icon="plus" variant="secondary" onPress={openExpenseForm} />
       <RestoreLink />
     </MessageState>
   );
@@ -59,7 +59,7 @@ export function NoExpensesCard(): ReactNode {
           {t('dashboard.noExpenses.message')}
         </AppText>
       </View>
-      <Button label={t('dashboard.noExpenses.action')} variant="secondary" onPress={openExpenseForm} />
+      <Button label={t('dashboard.noExpenses.action')} icon="plus" variant="secondary" onPress={openExpenseForm} />
     </Card>
   );
 }

@@ -20,7 +20,13 @@ export function JournalFooter({ summary, onExport }: { summary: JournalSummary; 
           </AppText>
           <Money amount={summary.total} currency={summary.currency} variant="heading" />
         </View>
-        <Button label={t('journals.exportPdf')} icon="tray-arrow-up" style={styles.button} onPress={onExport} />
+        <Button
+          label={t('journals.exportPdf')}
+          icon="tray-arrow-up"
+          isDisabled={summary.expenseCount === 0}
+          style={styles.button}
+          onPress={onExport}
+        />
       </View>
     </ScreenFooter>
   );
@@ -30,5 +36,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   // The total takes the spare width of a shared line. A button that has wrapped fills its own line.
   total: { flexGrow: 100, maxWidth: '100%' },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: 140 },
 });

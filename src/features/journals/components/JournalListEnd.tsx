@@ -10,17 +10,14 @@ import { Button } from '@/src/shared/ui/Button';
 import { useLanguage } from '@/src/stores/language';
 import { spacing } from '@/src/theme/tokens';
 
-import { isFilterEmpty } from '../lib/emptyFilter';
-
 interface JournalListEndProps {
   summary: JournalSummary;
-  onAddExpense(): void;
   onClearRange(): void;
   onClearFilter(): void;
 }
 
-/** Follows a journal's last row: the empty or no-match state, and the count of matches that the range hides. */
-export function JournalListEnd({ summary, onAddExpense, onClearRange, onClearFilter }: JournalListEndProps): ReactNode {
+/** Follows a journal's last row: the no-match state, and the count of matches that the range hides. */
+export function JournalListEnd({ summary, onClearRange, onClearFilter }: JournalListEndProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { filter, expenseCount } = summary;
@@ -39,15 +36,10 @@ export function JournalListEnd({ summary, onAddExpense, onClearRange, onClearFil
       </View>
     );
   }
-  if (isFilterEmpty(filter)) {
-    return (
-      <MessageState icon="plus" title={t('journals.empty.title')} message={t('journals.empty.message')}>
-        <Button label={t('journals.empty.action')} onPress={onAddExpense} />
-      </MessageState>
-    );
-  }
+
   return (
     <MessageState
+      isInline
       icon="magnify"
       title={t('journals.noMatch.title')}
       message={outsideMessage ?? t('journals.noMatch.message')}

@@ -7,11 +7,14 @@ import type { Currency } from '@/src/data/records';
 import type { ExpenseFilter } from '@/src/data/repositories/journal';
 import { NotFoundScreen } from '@/src/features/shell/components/NotFoundScreen';
 import { useCurrencies } from '@/src/providers/BooksContext';
+import { MessageState } from '@/src/shared/feedback/MessageState';
 import { Notice } from '@/src/shared/feedback/Notice';
 import { SearchInput } from '@/src/shared/forms/SearchInput';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
+import { ScrollContent } from '@/src/shared/layout/ScrollContent';
 import { getCurrencyName } from '@/src/shared/lib/recordNames';
+import { Button } from '@/src/shared/ui/Button';
 import { RoundButton } from '@/src/shared/ui/RoundButton';
 import { useLanguage } from '@/src/stores/language';
 import { contentColumn, spacing } from '@/src/theme/tokens';
@@ -46,18 +49,33 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
     router.navigate({ pathname: '/expense/form', params: { currencyCode: currency.code } });
   }
 
+  const header = (
+    <ScreenHeader
+      title={t('journals.journalTitle', { currency: getCurrencyName(currency, language) })}
+      actions={<RoundButton icon="plus" label={t('common.addButton.expense.name')} onPress={addExpense} />}
+    />
+  );
+
+  if (isJournalEmpty) {
+    return (
+      <Screen>
+        {header}
+        <ScrollContent>
+          <MessageState icon="plus" title={t('journals.empty.title')} message={t('journals.empty.message')}>
+            <Button label={t('journals.empty.action')} icon="plus" onPress={addExpense} />
+          </MessageState>
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader
-        title={t('journals.journalTitle', { currency: getCurrencyName(currency, language) })}
-        actions={<RoundButton icon="plus" label={t('common.addButton.expense.name')} onPress={addExpense} />}
-      />
-      {!isJournalEmpty && (
-        <View style={styles.section}>
-          <SearchInput label={t('journals.search')} value={typedQuery} onChange={setTypedQuery} />
-          <FilterChips filter={filter} onChange={updateFilter} />
-        </View>
-      )}
+      {header}
+      <View style={styles.section}>
+        <SearchInput label={t('journals.search')} value={typedQuery} onChange={setTypedQuery} />
+        <FilterChips filter={filter} onChange={updateFilter} />
+      </View>
       <ExpenseList
         // The result of another filter starts at the top.
         key={JSON.stringify(summary?.filter)}
@@ -73,13 +91,13 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
         renderEnd={(loadedSummary) => (
           <JournalListEnd
             summary={loadedSummary}
-            onAddExpense={addExpense}
+
             onClearRange={() => updateFilter({ range: null })}
             onClearFilter={clearFilter}
           />
         )}
       />
-      {summary && !isJournalEmpty && (
+      {summary && (
         <JournalFooter
           summary={summary}
           onExport={() => router.navigate({ pathname: '/expense-report', params: buildFilterParams(summary.filter) })}

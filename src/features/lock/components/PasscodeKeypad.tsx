@@ -98,5 +98,6 @@ const useStyles = defineStyles((colors) => ({
   smallTarget: { width: 84, height: 68, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   filledKey: { backgroundColor: colors.brandOverlay },
-  digit: { fontSize: 28, lineHeight: 44 },
+  // The font draws its digits above the middle of the line.
+  digit: { fontSize: 28, lineHeight: 44, marginTop: 6 },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Currency } from '@/src/data/records';
 import { Card } from '@/src/shared/ui/Card';
+import { Divider } from '@/src/shared/ui/Divider';
 import { getBalanceColor, Money } from '@/src/shared/ui/Money';
 import { spacing } from '@/src/theme/tokens';
 
@@ -20,6 +21,7 @@ export function BalanceCard({ heading, opening, changes, closing, footnotes, cur
   return (
     <Card style={styles.card}>
       {heading}
+      {heading ? <Divider /> : null}
       <AmountRow label={opening.label}>
         <Money amount={opening.amount} currency={currency} color={getBalanceColor(opening.amount)} showUnit={false} />
       </AmountRow>

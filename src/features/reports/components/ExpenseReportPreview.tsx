@@ -11,6 +11,7 @@ import { getCategoryName, getCurrencyName } from '@/src/shared/lib/recordNames';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { DayGroupedList } from '@/src/shared/ui/DayGroupedList';
+import { Divider } from '@/src/shared/ui/Divider';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { Money } from '@/src/shared/ui/Money';
 import { contentColumn, spacing } from '@/src/theme/tokens';
@@ -53,6 +54,7 @@ export function ExpenseReportPreview({ report, onSelectPart }: ExpenseReportPrev
       footer={
         rows.length === 0 ? (
           <MessageState
+            isInline
             icon="magnify"
             title={t('reports.expenses.noExpenses')}
             message={t('reports.expenses.noMatchMessage')}
@@ -78,6 +80,7 @@ function CategoryTotalsCard({ report }: { report: ExpenseReport }): ReactNode {
         title={t('journals.journalTitle', { currency: getCurrencyName(currency, language) })}
         captions={[joinCaptionParts(scope, language), ...describeFilters(report, context)]}
       />
+      {spending.categories.length > 0 && <Divider />}
       {spending.categories.map(({ category, total }) => (
         <AmountRow key={category.id} label={getCategoryName(category, language)}>
           <Money amount={total} currency={currency} showUnit={false} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ExpenseFilter } from '@/src/data/repositories/journal';
 import { QueryContent } from '@/src/shared/feedback/QueryContent';
+import { SummaryPlaceholder } from '@/src/shared/feedback/SummaryPlaceholder';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 
@@ -10,7 +11,6 @@ import { useExpenseReport } from '../hooks/useExpenseReport';
 import { buildExpenseDocument } from '../lib/expenseDocument';
 import { ExpenseReportPreview } from './ExpenseReportPreview';
 import { ExportFooter } from './ExportFooter';
-import { ReportPlaceholder } from './ReportPlaceholder';
 
 export function ExpenseReportScreen({ filter }: { filter: ExpenseFilter }): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function ExpenseReportScreen({ filter }: { filter: ExpenseFilter }): Reac
   return (
     <Screen>
       <ScreenHeader title={t('reports.expenses.title')} />
-      <QueryContent query={query} placeholder={<ReportPlaceholder />}>
+      <QueryContent query={query} placeholder={<SummaryPlaceholder />}>
         {(report) => (
           <>
             <ExpenseReportPreview report={report} onSelectPart={selectPart} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { FooterButtons } from '@/src/shared/layout/FooterButtons';
 import { ScreenFooter } from '@/src/shared/layout/ScreenFooter';
 import { AppText } from '@/src/shared/ui/AppText';
 import { Button } from '@/src/shared/ui/Button';
@@ -24,34 +25,31 @@ export function ExportFooter({ buildDocument }: { buildDocument: BuildDocument }
           role="progressbar"
           aria-label={t('reports.export.inProgress')}
           aria-live="polite"
-          style={styles.row}
+          style={styles.progress}
         >
           <ActivityIndicator aria-hidden color={colors.primary} />
           <AppText variant="bodyBold">{t('reports.export.inProgress')}</AppText>
         </View>
       ) : (
-        <View style={styles.row}>
-          <Button
-            label={t('reports.export.print')}
-            icon="printer-outline"
-            variant="secondary"
-            style={styles.printButton}
-            onPress={() => void exportPdf('print')}
-          />
-          <Button
-            label={t('reports.export.share')}
-            icon="tray-arrow-up"
-            style={styles.shareButton}
-            onPress={() => void exportPdf('share')}
-          />
-        </View>
+        <FooterButtons
+          secondaryButton={
+            <Button
+              label={t('reports.export.print')}
+              icon="printer-outline"
+              variant="secondary"
+              onPress={() => void exportPdf('print')}
+            />
+          }
+        >
+          <Button label={t('reports.export.share')} icon="tray-arrow-up" onPress={() => void exportPdf('share')} />
+        </FooterButtons>
       )}
     </ScreenFooter>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  progress: {
     minHeight: sizes.control,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -60,6 +58,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  printButton: { flexGrow: 1, flexShrink: 1 },
-  shareButton: { flexGrow: 3, flexShrink: 1 },
 });

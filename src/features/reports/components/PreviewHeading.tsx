@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/shared/ui/AppText';
-import { Divider } from '@/src/shared/ui/Divider';
 import { spacing } from '@/src/theme/tokens';
 
 interface PreviewHeadingProps {
@@ -14,22 +13,19 @@ interface PreviewHeadingProps {
 /** Names a document at the top of its preview. */
 export function PreviewHeading({ leading, title, captions }: PreviewHeadingProps): ReactNode {
   return (
-    <>
-      <View style={styles.heading}>
-        {leading}
-        <View style={styles.titles}>
-          <AppText role="heading" variant="heading">
-            {title}
+    <View style={styles.heading}>
+      {leading}
+      <View style={styles.titles}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {captions.map((caption) => (
+          <AppText key={caption} variant="caption" color="secondaryText">
+            {caption}
           </AppText>
-          {captions.map((caption) => (
-            <AppText key={caption} variant="caption" color="secondaryText">
-              {caption}
-            </AppText>
-          ))}
-        </View>
+        ))}
       </View>
-      <Divider />
-    </>
+    </View>
   );
 }
 

@@ -42,12 +42,14 @@ function NoAccountsState(): ReactNode {
   const { t } = useTranslation();
   return (
     <MessageState
+      isInline
       icon="wallet-outline"
       title={t('reports.summary.noAccounts')}
       message={t('reports.summary.noAccountsMessage')}
     >
       <Button
         label={t('common.addButton.account.name')}
+        icon="plus"
         variant="secondary"
         onPress={() => router.navigate('/account/form')}
       />
@@ -59,12 +61,14 @@ function NoSpendingState({ currencyCode }: { currencyCode: string }): ReactNode 
   const { t } = useTranslation();
   return (
     <MessageState
+      isInline
       icon="chart-bar"
       title={t('reports.expenses.noExpenses')}
       message={t('reports.summary.noSpendingMessage')}
     >
       <Button
         label={t('common.addButton.expense.name')}
+        icon="plus"
         variant="secondary"
         onPress={() => router.navigate({ pathname: '/expense/form', params: { currencyCode } })}
       />

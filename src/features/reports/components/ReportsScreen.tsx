@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CurrencySwitch } from '@/src/features/currencies/components/CurrencySwitch';
 import { QueryContent } from '@/src/shared/feedback/QueryContent';
+import { SummaryPlaceholder } from '@/src/shared/feedback/SummaryPlaceholder';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import { ScrollContent } from '@/src/shared/layout/ScrollContent';
@@ -15,7 +16,6 @@ import { BalanceCard } from './BalanceCard';
 import { ExportFooter } from './ExportFooter';
 import { PeriodSelector } from './PeriodSelector';
 import { ReportBreakdown } from './ReportBreakdown';
-import { ReportPlaceholder } from './ReportPlaceholder';
 
 interface ReportsScreenProps {
   initialCurrencyCode?: string;
@@ -33,7 +33,7 @@ export function ReportsScreen({ initialCurrencyCode, initialRange }: ReportsScre
         actions={<CurrencySwitch currency={currency} onChange={selectCurrency} />}
       />
       <PeriodSelector range={range} onSelect={selectRange} />
-      <QueryContent query={query} placeholder={<ReportPlaceholder />}>
+      <QueryContent query={query} placeholder={<SummaryPlaceholder />}>
         {(report) => (
           <>
             <ScrollContent>

@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Currency } from '@/src/data/records';
-import { getSignedAmount } from '@/src/data/repositories/entries';
 import type { Statement, StatementRow } from '@/src/data/repositories/statement';
 import { AccountTile } from '@/src/features/accounts/components/AccountTile';
+import { EntryAmounts } from '@/src/features/accounts/components/EntryAmounts';
 import { getEntryDescription } from '@/src/features/accounts/lib/entryDescription';
 import { MessageState } from '@/src/shared/feedback/MessageState';
 import { Notice } from '@/src/shared/feedback/Notice';
 import { useDateLabelContext } from '@/src/shared/hooks/useDateContext';
 import { DayGroupedList } from '@/src/shared/ui/DayGroupedList';
 import { ListRow } from '@/src/shared/ui/ListRow';
-import { getBalanceColor, Money } from '@/src/shared/ui/Money';
 import { contentColumn, spacing } from '@/src/theme/tokens';
 
 import { getPartPosition } from '../lib/parts';
@@ -62,6 +61,7 @@ export function StatementPreview({ statement, onSelectPart }: StatementPreviewPr
       footer={
         part.rows.length === 0 ? (
           <MessageState
+            isInline
             icon="calendar-blank-outline"
             title={t('reports.statement.noEntries')}
             message={t('reports.statement.noEntriesMessage')}
@@ -77,24 +77,7 @@ function StatementEntryRow({ row, currency }: { row: StatementRow; currency: Cur
   return (
     <ListRow
       {...getEntryDescription(row, context)}
-      trailing={
-        <>
-          <Money
-            amount={getSignedAmount(row)}
-            currency={currency}
-            color={row.kind === 'deposit' ? 'positive' : 'text'}
-            showUnit={false}
-            showPlusSign
-          />
-          <Money
-            amount={row.balance}
-            currency={currency}
-            variant="caption"
-            color={getBalanceColor(row.balance, 'secondaryText')}
-            showUnit={false}
-          />
-        </>
-      }
+      trailing={<EntryAmounts entry={row} balance={row.balance} currency={currency} />}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/src/shared/feedback/QueryContent';
+import { SummaryPlaceholder } from '@/src/shared/feedback/SummaryPlaceholder';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import type { DateRange } from '@/src/shared/lib/isoDate';
@@ -10,7 +11,6 @@ import { useStatement } from '../hooks/useStatement';
 import { buildStatementDocument } from '../lib/statementDocument';
 import { ExportFooter } from './ExportFooter';
 import { PeriodSelector } from './PeriodSelector';
-import { ReportPlaceholder } from './ReportPlaceholder';
 import { StatementPreview } from './StatementPreview';
 
 interface StatementScreenProps {
@@ -26,7 +26,7 @@ export function StatementScreen({ accountId, initialRange }: StatementScreenProp
     <Screen>
       <ScreenHeader title={t('reports.statement.title')} />
       {!query.error && <PeriodSelector range={range} onSelect={selectRange} />}
-      <QueryContent query={query} placeholder={<ReportPlaceholder />}>
+      <QueryContent query={query} placeholder={<SummaryPlaceholder />}>
         {(statement) => (
           <>
             {/* The key starts each period at the top of its list. */}

@@ -3,18 +3,17 @@ import { router } from 'expo-router';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Vendor } from '@/src/data/records';
 import { MessageState } from '@/src/shared/feedback/MessageState';
 import { QueryContent } from '@/src/shared/feedback/QueryContent';
 import { SearchInput } from '@/src/shared/forms/SearchInput';
 import { Screen } from '@/src/shared/layout/Screen';
+import { ScreenFooter } from '@/src/shared/layout/ScreenFooter';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import { ScrollContent } from '@/src/shared/layout/ScrollContent';
 import { ArchivedToggle } from '@/src/shared/ui/ArchivedToggle';
 import { Button } from '@/src/shared/ui/Button';
-import { RoundButton } from '@/src/shared/ui/RoundButton';
 import { contentColumn, spacing } from '@/src/theme/tokens';
 
 import { useVendors } from '../hooks/useVendors';
@@ -30,26 +29,19 @@ export function VendorListScreen(): ReactNode {
   const query = useVendors();
   return (
     <Screen>
-      <ScreenHeader
-        title={t('vendors.title')}
-        actions={<RoundButton icon="plus" label={t('vendors.newTitle')} onPress={openVendorForm} />}
-      />
+      <ScreenHeader title={t('vendors.title')} />
       <QueryContent query={query}>
-        {(vendors) => (vendors.length > 0 ? <SearchableVendors vendors={vendors} /> : <NoVendorsState cause="empty" />)}
+        {(vendors) => (vendors.length > 0 ? <SearchableVendors vendors={vendors} /> : <NoVendorsState />)}
       </QueryContent>
     </Screen>
   );
 }
 
-function NoVendorsState({ cause }: { cause: 'empty' | 'allArchived' }): ReactNode {
+function NoVendorsState(): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollContent>
-      <MessageState
-        icon="storefront-outline"
-        title={t(`vendors.${cause}.title`)}
-        message={t(`vendors.${cause}.message`)}
-      >
+      <MessageState icon="storefront-outline" title={t('vendors.empty.title')} message={t('vendors.empty.message')}>
         <Button label={t('vendors.add')} icon="plus" onPress={openVendorForm} />
       </MessageState>
     </ScrollContent>
@@ -76,20 +68,38 @@ function SearchableVendors({ vendors }: { vendors: Vendor[] }): ReactNode {
         />
       </View>
       {rows.length > 0 && <VendorRows vendors={rows} />}
-      {rows.length === 0 && deferredQuery === '' && <NoVendorsState cause="allArchived" />}
-      {rows.length === 0 && deferredQuery !== '' && (
+      {rows.length === 0 && deferredQuery === '' && (
         <ScrollContent>
-          <MessageState icon="magnify" title={t('vendors.noMatch.title')} message={t('vendors.noMatch.message')}>
-            <Button label={t('common.clearFilters')} variant="secondary" onPress={() => setQuery('')} />
-          </MessageState>
+          <MessageState
+            icon="archive-outline"
+            title={t('vendors.allArchived.title')}
+            message={t('vendors.allArchived.message')}
+          />
         </ScrollContent>
       )}
+      {rows.length === 0 && deferredQuery !== '' && (
+        <ScrollContent>
+          {/* The view keeps the state at the top, clear of the keyboard. */}
+          <View>
+            <MessageState
+              isInline
+              icon="magnify"
+              title={t('vendors.noMatch.title')}
+              message={t('vendors.noMatch.message')}
+            >
+              <Button label={t('common.clearFilters')} variant="secondary" onPress={() => setQuery('')} />
+            </MessageState>
+          </View>
+        </ScrollContent>
+      )}
+      <ScreenFooter>
+        <Button label={t('vendors.add')} icon="plus" onPress={openVendorForm} />
+      </ScreenFooter>
     </>
   );
 }
 
 function VendorRows({ vendors }: { vendors: Vendor[] }): ReactNode {
-  const insets = useSafeAreaInsets();
   return (
     <FlashList
       data={vendors}
@@ -99,7 +109,7 @@ function VendorRows({ vendors }: { vendors: Vendor[] }): ReactNode {
           <VendorListRow vendor={vendor} isFirst={index === 0} isLast={index === vendors.length - 1} />
         </View>
       )}
-      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+      contentContainerStyle={styles.list}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -108,6 +118,7 @@ function VendorRows({ vendors }: { vendors: Vendor[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  list: { paddingBottom: spacing.xl },
   column: contentColumn,
   controls: { ...contentColumn, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

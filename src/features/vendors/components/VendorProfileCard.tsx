@@ -65,18 +65,18 @@ export function VendorProfileCard({ vendor, totals, currencyCode }: VendorProfil
           ))}
         </View>
       )}
-      <Columns>
+      <Columns minWidth={110}>
         {hasNumber ? (
           <Button label={t('vendorProfile.message')} icon="whatsapp" variant="accent" onPress={openChat} />
         ) : (
-          <Button label={t('vendorProfile.addNumber')} icon="whatsapp" variant="onBrand" onPress={openForm} />
+          <Button label={t('vendorProfile.addNumber')} variant="onBrand" onPress={openForm} />
         )}
         {vendor.archived ? (
           <Button label={t('common.unarchive')} variant="onBrand" onPress={toggleArchived} />
         ) : (
           <Button
             label={t('common.addButton.expense.name')}
-            icon="plus"
+
             variant={hasNumber ? 'onBrand' : 'accent'}
             onPress={() =>
               router.navigate({ pathname: '/expense/form', params: { vendorId: vendor.id, currencyCode } })

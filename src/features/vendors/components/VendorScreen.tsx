@@ -10,6 +10,7 @@ import { useSelectedCurrency } from '@/src/providers/BooksContext';
 import { MessageState } from '@/src/shared/feedback/MessageState';
 import { Notice } from '@/src/shared/feedback/Notice';
 import { QueryContent } from '@/src/shared/feedback/QueryContent';
+import { SummaryPlaceholder } from '@/src/shared/feedback/SummaryPlaceholder';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import { joinCaptionParts } from '@/src/shared/lib/direction';
@@ -32,7 +33,9 @@ export function VendorScreen({ vendorId }: { vendorId: string }): ReactNode {
         title={t('vendorProfile.title')}
         actions={query.isSuccess && <VendorProfileMenu {...query.data} />}
       />
-      <QueryContent query={query}>{(profile) => <VendorExpenses {...profile} />}</QueryContent>
+      <QueryContent query={query} placeholder={<SummaryPlaceholder />}>
+        {(profile) => <VendorExpenses {...profile} />}
+      </QueryContent>
     </Screen>
   );
 }
@@ -77,6 +80,7 @@ function VendorExpenses({ vendor, totals }: VendorProfile): ReactNode {
       renderEnd={() =>
         totals.length === 0 ? (
           <MessageState
+            isInline
             icon="storefront-outline"
             title={t('vendorProfile.empty.title')}
             message={t('vendorProfile.empty.message')}

@@ -88,6 +88,8 @@ const useStyles = defineStyles((colors) => ({
   day: {
     width: DAY_SIZE,
     height: DAY_SIZE,
+    // The font draws its digits above the middle of the line.
+    paddingTop: 3,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

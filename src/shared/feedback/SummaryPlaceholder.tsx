@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { ListPlaceholder, PlaceholderBlock } from '@/src/shared/feedback/ListPlaceholder';
 import { radii } from '@/src/theme/tokens';
 
+import { ListPlaceholder, PlaceholderBlock } from './ListPlaceholder';
+
 /** The skeleton of a card of totals above a list. */
-export function ReportPlaceholder(): ReactNode {
+export function SummaryPlaceholder(): ReactNode {
   return (
     <>
       <PlaceholderBlock height={204} borderRadius={radii.card} />
