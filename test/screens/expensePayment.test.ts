@@ -115,3 +115,14 @@ test('counts the previous expense in the warning after "Save, add another"', asy
   await fillField('Amount', '500');
   expect(screen.getByText(NEGATIVE_WARNING)).toBeOnTheScreen();
 });
+
+test('drops the account for an earlier date after "Save, add another" too', async () => {
+  await openForm();
+  await chooseAccount('Shop till');
+  await fillField('Amount', '100');
+  await pressControl('Save, add another');
+  await fillField('Amount', '900');
+  await chooseDateBeforeOpening();
+  await pressControl('Save');
+  expect(await books.getBalance(tillId)).toBe(900_00);
+});

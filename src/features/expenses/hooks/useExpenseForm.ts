@@ -59,8 +59,9 @@ export function useExpenseForm(options: ExpenseFormOptions): ExpenseFormState {
     if (!(await actions.writeAndStay((database) => createExpense(database, input), t('expenses.saved')))) return;
     Keyboard.dismiss();
     form.setFocus('amount');
-    const { currencyCode, date, categoryId, paymentAccountId } = form.getValues();
-    form.reset({ ...initialValues, currencyCode, date, categoryId, paymentAccountId });
+    // The save has remembered "Paid from". As a remembered account, it is dropped for a date before its opening.
+    const { currencyCode, date, categoryId } = form.getValues();
+    form.reset({ ...initialValues, currencyCode, date, categoryId });
   });
 
   async function removeExpense({ id: expenseId, amount, paymentAccountId }: ExpenseDetails): Promise<void> {
