@@ -142,3 +142,17 @@ test.each(['/account/unknown', '/account/form?accountId=unknown', '/entry/form',
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
   },
 );
+
+
+test.each([
+  ['AFN', 1],
+  ['USD', 2],
+])('saving an account in %s under the name of one in AFN leaves %i in all', async (currencyCode, expectedCount) => {
+  const { services, database, addAccount } = await createTestBooks();
+  await addAccount({ name: 'Home cash' });
+  await launchApp(services, '/account/form');
+  await fillField('Name', 'home cash');
+  await pressControl(currencyCode, 'radio');
+  await pressControl('Save');
+  expect(await listAccounts(database)).toHaveLength(expectedCount);
+});

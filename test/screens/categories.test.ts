@@ -76,7 +76,7 @@ describe('a new category', () => {
 
   test.each([
     [' ', 'Fill this in.'],
-    ['general', 'You already use this name.'],
+    ['general', 'You already use this name. Look in the archive too.'],
     ['x'.repeat(41), 'Use at most 40 characters.'],
   ])('refuses the name %j under its field', async (name, expectedMessage) => {
     await launchApp((await createTestBooks()).services, '/categories/form');

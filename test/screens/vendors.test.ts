@@ -149,3 +149,12 @@ describe("the Expense form's picker", () => {
     expect(await listSavedExpenses(books.database)).toMatchObject([{ amount: 350_00, vendorId: vendor!.id }]);
   });
 });
+
+test('refuses a second vendor whose name differs only in its spelling', async () => {
+  const { services, addVendor } = await createTestBooks();
+  await addVendor('حاجی کریم');
+  await launchApp(services, '/vendors/form');
+  await fillField('Name', 'حاجي كريم');
+  await pressControl('Save');
+  expect(screen.getByText(/You already use this name/)).toBeOnTheScreen();
+});

@@ -27,7 +27,7 @@ export const errors = {
     required: 'Fill this in.',
     choice_required: 'Choose one.',
     text_too_long: 'Use at most {{maxLength, digits}} characters.',
-    name_taken: 'You already use this name.',
+    name_taken: 'You already use this name. Look in the archive too.',
     currency_code_format: 'Use 3 to 5 English letters, such as EUR.',
     currency_symbol_format: 'Start with a letter or a currency sign, and use no digits.',
     phone_number_invalid:

@@ -57,3 +57,8 @@ export function findWrittenWord(text: string, searchWord: string): string | unde
 export function replaceWrittenWords(text: string, replacements: ReadonlyMap<string, string>): string {
   return text.replace(WRITTEN_WORD_PATTERN, (word) => replacements.get(getSearchWords(word).join(' ')) ?? word);
 }
+
+/** Ignores case, punctuation and keyboard variants of a letter. A name without words, such as an emoji, is kept. */
+export function normalizeName(name: string): string {
+  return buildSearchText(name) || name;
+}

@@ -11,6 +11,7 @@ import {
   accountInputSchema,
   createAccount,
   getAccount,
+  listAccounts,
   updateAccount,
 } from '@/src/data/repositories/accounts';
 import { findFirstEntryDate } from '@/src/data/repositories/entries';
@@ -21,6 +22,7 @@ import { createAmountTextField } from '@/src/shared/forms/amountTextField';
 import { type FormActions, useFormActions } from '@/src/shared/forms/useFormActions';
 import type { IsoDate } from '@/src/shared/lib/isoDate';
 import { convertToDecimalText } from '@/src/shared/lib/money';
+import { normalizeName } from '@/src/shared/lib/searchText';
 
 export const BALANCE_SIGNS = ['positive', 'negative'] as const;
 
@@ -29,6 +31,7 @@ export interface AccountFormSource {
   account: Account | null;
   /** Null while the account has no entries. */
   firstEntryDate: IsoDate | null;
+  otherAccounts: Account[];
 }
 
 interface AccountFormValues extends Omit<AccountInput, 'openingBalance'> {
@@ -47,11 +50,16 @@ export interface AccountFormState {
 
 function createFormSchema(
   currency: Currency,
-  firstEntryDate: IsoDate | null,
+  { firstEntryDate, otherAccounts }: AccountFormSource,
 ): z.ZodType<AccountInput, z.ZodTypeDef, AccountFormValues> {
+  // One exchanger often keeps an account in each currency, so a name is unique within its currency only.
+  const takenNames = otherAccounts
+    .filter(({ currencyCode }) => currencyCode === currency.code)
+    .map(({ name }) => normalizeName(name));
   return accountInputSchema
     .omit({ openingBalance: true })
     .extend({
+      name: accountInputSchema.shape.name.refine((name) => !takenNames.includes(normalizeName(name)), 'name_taken'),
       openingAmount: createAmountTextField(currency, { allowZero: true }),
       openingSign: z.enum(BALANCE_SIGNS),
       openingDate: dateField.refine(
@@ -67,15 +75,18 @@ function createFormSchema(
 
 export function useAccountFormSource(accountId: string | undefined): UseQueryResult<AccountFormSource> {
   return useSnapshotQuery<AccountFormSource>(async (database) => {
-    if (accountId === undefined) return { account: null, firstEntryDate: null };
+    const otherAccounts = (await listAccounts(database)).filter(({ id }) => id !== accountId);
+    if (accountId === undefined) return { account: null, firstEntryDate: null, otherAccounts };
     return {
       account: await getAccount(database, accountId),
       firstEntryDate: await findFirstEntryDate(database, accountId),
+      otherAccounts,
     };
   });
 }
 
-export function useAccountForm({ account, firstEntryDate }: AccountFormSource): AccountFormState {
+export function useAccountForm(source: AccountFormSource): AccountFormState {
+  const { account } = source;
   const { t } = useTranslation();
   const today = useToday();
   const currencies = useCurrencies();
@@ -87,7 +98,7 @@ export function useAccountForm({ account, firstEntryDate }: AccountFormSource): 
     // The amount is parsed with the decimals of the selected currency, so the schema depends on the values.
     resolver: (values, context, options) => {
       const currency = currencies.find(({ code }) => code === values.currencyCode) ?? initialCurrency;
-      return zodResolver(createFormSchema(currency, firstEntryDate))(values, context, options);
+      return zodResolver(createFormSchema(currency, source))(values, context, options);
     },
     defaultValues: {
       name: account?.name ?? '',

@@ -2,16 +2,11 @@ import { CATEGORY_PRESET_KEYS, CATEGORY_PRESETS, type CategoryPresetKey } from '
 import type { Category } from '@/src/data/records';
 import { type Language, LANGUAGES } from '@/src/shared/lib/language';
 import { getCategoryName } from '@/src/shared/lib/recordNames';
-import { buildSearchText } from '@/src/shared/lib/searchText';
+import { normalizeName } from '@/src/shared/lib/searchText';
 
 export type SuggestionGroup = 'household' | 'shop';
 
 type StoredName = Pick<Category, 'name' | 'presetKey'>;
-
-/** Ignores case, punctuation and keyboard variants of a letter. A name without words, such as an emoji, is kept. */
-function normalizeName(name: string): string {
-  return buildSearchText(name) || name;
-}
 
 /** A built-in category reserves its name in both languages, or a change of language would show two of one name. */
 function getReservedNames(category: StoredName): string[] {

@@ -19,9 +19,11 @@ import { useSnapshotQuery } from '@/src/providers/queries';
 import { type FormActions, useFormActions } from '@/src/shared/forms/useFormActions';
 import { reportCreatedRecord } from '@/src/shared/hooks/useCreationRequest';
 import { localizeDigits } from '@/src/shared/lib/digits';
+import { normalizeName } from '@/src/shared/lib/searchText';
 import { useLanguage } from '@/src/stores/language';
 
 import { parsePhoneNumber } from '../lib/phoneNumberParser';
+import { useVendors } from './useVendors';
 
 const vendorFormSchema = vendorInputSchema.extend({
   whatsapp: z
@@ -54,8 +56,10 @@ export function useVendorForm(vendor: Vendor | null, { requestId, initialName }:
   const { t } = useTranslation();
   const language = useLanguage();
   const actions = useFormActions();
+  const otherNames = useVendors().data?.flatMap(({ id, name }) => (id === vendor?.id ? [] : [normalizeName(name)]));
+  const name = vendorFormSchema.shape.name.refine((value) => !otherNames?.includes(normalizeName(value)), 'name_taken');
   const form = useForm<DraftValues['vendor'], unknown, VendorInput>({
-    resolver: zodResolver(vendorFormSchema),
+    resolver: zodResolver(vendorFormSchema.extend({ name })),
     defaultValues: {
       name: vendor?.name ?? initialName,
       whatsapp: localizeDigits(vendor?.whatsapp ?? '', language),
