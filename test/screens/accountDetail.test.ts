@@ -99,7 +99,7 @@ test('keeps the status bar light only while it is focused', async () => {
 
 test('recovers from a failed read with "Try again"', async () => {
   const { services, openDetail } = await createTill();
-  const stopFailing = failStatements(services, /other_entries/);
+  const stopFailing = failStatements(services, /left join "expenses"/);
   await openDetail();
   stopFailing();
   await pressControl('Try again');

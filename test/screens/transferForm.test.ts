@@ -241,3 +241,20 @@ describe('with one active account', () => {
     expect(screen.getByRole('button', { name: 'To' })).toHaveTextContent(/Azizi/);
   });
 });
+
+test('each amount stays with its currency when the destination of an exchange is selected as the source', async () => {
+  const { safeId, openNewTransfer, getBalances } = await createAccounts();
+  await openNewTransfer(safeId);
+  await fillField('Amount sent', '10');
+  await fillField('Amount received', '662');
+  await selectAccount('From', 'Shop till');
+  await pressControl('Save');
+  expect(await getBalances()).toMatchObject({ till: 338_00, safe: 2_010_00 });
+});
+
+test('the ledger states the other amount of an exchange', async () => {
+  const { services, safeId, tillId, addTransfer } = await createAccounts();
+  await addTransfer(safeId, tillId, 500_00, { destinationAmount: 33_100_00 });
+  await launchApp(services, `/account/${tillId}`);
+  expect(screen.getByText('Exchange of 500 USD')).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { CURRENCY_PRESETS } from '@/src/data/presets';
 import type { Category } from '@/src/data/records';
 import { type EntryDescription, getEntryDescription } from '@/src/features/accounts/lib/entryDescription';
 import { i18n } from '@/src/i18n/i18n';
@@ -13,7 +14,9 @@ const category: Category = {
   presetKey: 'general',
   archived: false,
 };
-const withdrawal: Row = { kind: 'withdrawal', note: '', category: null, otherAccountName: null };
+const currency = { ...CURRENCY_PRESETS.USD, code: 'USD', presetKey: null, lastPaymentAccountId: null, createdAt: '' };
+const counterpart = { accountName: 'Safe', amount: 500_00, currency, isExchange: false };
+const withdrawal: Row = { kind: 'withdrawal', note: '', category: null, counterpart: null };
 
 test.each<[string, Language, Partial<Row>, EntryDescription]>([
   ['an entry without a note', 'en', {}, { title: 'Withdrawal' }],
@@ -21,11 +24,17 @@ test.each<[string, Language, Partial<Row>, EntryDescription]>([
   ['a payment without a note', 'en', { category }, { title: 'General', subtitle: 'Expense' }],
   ['a payment without a note', 'fa', { category }, { title: 'عمومی', subtitle: 'مصرف' }],
   ['a payment with a note', 'en', { category, note: 'Lunch' }, { title: 'Lunch', subtitle: 'General' }],
-  ['an outgoing transfer', 'en', { otherAccountName: 'Safe' }, { title: 'To Safe', subtitle: 'Transfer' }],
+  [
+    'an exchange',
+    'en',
+    { kind: 'deposit', counterpart: { ...counterpart, isExchange: true } },
+    { title: 'From Safe', subtitle: 'Exchange of 500 USD' },
+  ],
+  ['an outgoing transfer', 'en', { counterpart }, { title: 'To Safe', subtitle: 'Transfer' }],
   [
     'an incoming transfer with a note',
     'en',
-    { kind: 'deposit', otherAccountName: 'Safe', note: 'Float' },
+    { kind: 'deposit', counterpart, note: 'Float' },
     { title: 'From Safe', subtitle: 'Transfer · Float' },
   ],
 ])('describes %s in %s', (_name, language, overrides, expectedDescription) => {

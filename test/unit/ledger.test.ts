@@ -115,8 +115,12 @@ describe('linked rows', () => {
     const books = await createAccountWithDeposits(0);
     const bankId = await books.addAccount({ name: 'Azizi Bank' });
     await books.addTransfer(books.accountId, bankId, 40_00);
-    expect(await listRows(books, books.accountId)).toMatchObject([{ otherAccountName: 'Azizi Bank' }]);
-    expect(await listRows(books, bankId)).toMatchObject([{ otherAccountName: 'Shop till' }]);
+    expect(await listRows(books, books.accountId)).toMatchObject([
+      { counterpart: { accountName: 'Azizi Bank', isExchange: false } },
+    ]);
+    expect(await listRows(books, bankId)).toMatchObject([
+      { counterpart: { accountName: 'Shop till', isExchange: false } },
+    ]);
   });
 
   test('a transfer from a deleted account is a plain entry', async () => {
@@ -125,7 +129,7 @@ describe('linked rows', () => {
     await books.addTransfer(books.accountId, bankId, 40_00);
     await deleteAccount(books.database, books.accountId);
     expect(await listRows(books, bankId)).toMatchObject([
-      { transferId: null, category: null, otherAccountName: null, runningBalance: 40_00 },
+      { transferId: null, category: null, counterpart: null, note: 'Shop till', runningBalance: 40_00 },
     ]);
   });
 });
@@ -160,7 +164,7 @@ describe('query plans', () => {
   ])('%s uses entries_by_account, with no table scan and no sort', async (_name, read) => {
     const plan = await explainRead(read);
     expect(plan).toContain('INDEX entries_by_account');
-    expect(plan).not.toMatch(/SCAN (entries|other_entries|expenses)|TEMP B-TREE|AUTOMATIC/);
+    expect(plan).not.toMatch(/SCAN (entries|own_entries|expenses)|TEMP B-TREE|AUTOMATIC/);
   });
 
   test('every search of a later page is bounded by date', async () => {

@@ -104,14 +104,15 @@ export function setAccountArchived(database: Database, accountId: string, archiv
 
 /**
  * Deletes the account and its entries. The expenses that it paid stay, and the other side of each of its
- * transfers becomes a plain entry, so no other balance changes.
+ * transfers becomes a plain entry, so no other balance changes. Without a note, it takes the account's name.
  */
 export function deleteAccount(database: Database, accountId: string): Promise<void> {
   return writeBooks(database, async ({ orm, timestamp }) => {
+    const { name } = await selectAccount(orm, accountId);
     const transferIds = orm.select({ id: entries.transferId }).from(entries).where(eq(entries.accountId, accountId));
     await orm
       .update(entries)
-      .set({ transferId: null, updatedAt: timestamp })
+      .set({ transferId: null, note: sql`coalesce(nullif(${entries.note}, ''), ${name})`, updatedAt: timestamp })
       .where(inArray(entries.transferId, transferIds));
     await orm.delete(accounts).where(eq(accounts.id, accountId));
   });

@@ -45,6 +45,8 @@ export const accounts = {
   archive: {
     title: 'Archive {{name, isolate}}?',
     message: 'Its balance of {{balance}} leaves cash on hand. Its history stays, and you can unarchive it at any time.',
+    debtMessage:
+      'Its balance of {{balance}} leaves cash on hand, which rises although the debt is not settled. Its history stays.',
     action: 'Archive account',
     done: 'Account archived',
     undone: 'Account unarchived',

@@ -61,7 +61,7 @@ export const backup = {
   },
   confirmReplace: {
     title: 'Replace your books?',
-    message: 'The backup of {{date}} will replace all records and photos in Sarjam. This cannot be undone.',
+    message: "The backup of {{date}} will replace all records and photos in Sarjam. This can't be undone.",
     confirm: 'Replace with backup',
   },
   comparison: {

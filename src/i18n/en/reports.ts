@@ -34,6 +34,7 @@ export const reports = {
     documentTitle: 'Account statement',
     noEntries: 'No entries',
     noEntriesMessage: 'The balance did not change in this period. Choose another, or share this statement as it is.',
+    exchangerNote: 'A positive balance is held by the exchanger. A negative balance is owed to the exchanger.',
     openedOn: 'This account was opened on {{date}} with a balance of {{balance}}.',
     transfers: {
       deposit: 'Transfer from {{name, isolate}}',

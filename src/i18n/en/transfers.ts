@@ -12,6 +12,7 @@ export const transfers = {
     source: 'Amount sent',
     destination: 'Amount received',
   },
+  exchange: 'Exchange of {{figure}} {{unit, isolate}}',
   swap: 'Swap the accounts',
   rate: '1 {{baseUnit, isolate}} = {{rate}} {{quoteUnit, isolate}}',
   rateHint: 'Enter both amounts to see the rate',

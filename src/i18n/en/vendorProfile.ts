@@ -12,7 +12,7 @@ export const vendorProfile = {
   deleted: 'Vendor deleted',
   deletion: {
     title: 'Delete {{name, isolate}}?',
-    message: 'Their name, number and photo are removed from Sarjam. This cannot be undone.',
+    message: "Their name, number and photo are removed from Sarjam. This can't be undone.",
     confirm: 'Delete vendor',
   },
   empty: {

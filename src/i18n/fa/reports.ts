@@ -36,6 +36,7 @@ export const reports: typeof english = {
     documentTitle: 'صورت حساب',
     noEntries: 'معامله‌ای نیست',
     noEntriesMessage: 'بیلانس در این دوره تغییر نکرده است. دوره دیگری انتخاب کنید یا همین صورت حساب را شریک بسازید.',
+    exchangerNote: 'بیلانس مثبت یعنی پول نزد صراف است. بیلانس منفی یعنی صراف طلبکار است.',
     openedOn: 'این حساب در {{date}} با بیلانس {{balance}} افتتاح شده است.',
     transfers: {
       deposit: 'انتقال از {{name, isolate}}',

@@ -14,6 +14,7 @@ export const transfers: typeof english = {
     source: 'مبلغ پرداختی',
     destination: 'مبلغ دریافتی',
   },
+  exchange: 'تبادله {{figure}} {{unit, isolate}}',
   swap: 'تبدیل جای حساب‌ها',
   rate: '۱ {{baseUnit, isolate}} = {{rate}} {{quoteUnit, isolate}}',
   rateHint: 'برای دیدن نرخ، هر دو مبلغ را بنویسید',

@@ -26,7 +26,9 @@ export function useAccountActions(): AccountActions {
     const choice = await requestConfirmation({
       icon: 'archive-outline',
       title: t('accounts.archive.title', { name }),
-      message: t('accounts.archive.message', { balance: formatMoney(balance, currency) }),
+      message: t(balance < 0 ? 'accounts.archive.debtMessage' : 'accounts.archive.message', {
+        balance: formatMoney(balance, currency),
+      }),
       confirmLabel: t('accounts.archive.action'),
     });
     return choice === 'confirm';

@@ -1,9 +1,11 @@
 import type { TFunction } from 'i18next';
 
 import type { LedgerRow } from '@/src/data/repositories/ledgerRows';
+import type { TransferCounterpart } from '@/src/data/repositories/transferCounterparts';
 import { joinCaptionParts } from '@/src/shared/lib/direction';
 import type { Language } from '@/src/shared/lib/language';
-import { getCategoryName } from '@/src/shared/lib/recordNames';
+import { formatAmount } from '@/src/shared/lib/money';
+import { getCategoryName, getCurrencyUnit } from '@/src/shared/lib/recordNames';
 
 export interface EntryDescription {
   title: string;
@@ -11,15 +13,35 @@ export interface EntryDescription {
   subtitle?: string;
 }
 
-/** Returns the text that names a row in a ledger or a statement. */
+interface DescriptionContext {
+  t: TFunction;
+  language: Language;
+}
+
+/** Returns `Exchange of 500 USD` for a transfer between currencies, or null for one within a currency. */
+export function describeExchange(
+  { amount, currency, isExchange }: TransferCounterpart,
+  { t, language }: DescriptionContext,
+): string | null {
+  if (!isExchange) return null;
+  return t('transfers.exchange', {
+    figure: formatAmount(amount, currency.decimals, language),
+    unit: getCurrencyUnit(currency, language),
+  });
+}
+
+/** Returns the text that names a row in a ledger or a statement's preview. */
 export function getEntryDescription(
-  { kind, note, category, otherAccountName }: Pick<LedgerRow, 'kind' | 'note' | 'category' | 'otherAccountName'>,
-  { t, language }: { t: TFunction; language: Language },
+  { kind, note, category, counterpart }: Pick<LedgerRow, 'kind' | 'note' | 'category' | 'counterpart'>,
+  { t, language }: DescriptionContext,
 ): EntryDescription {
-  if (otherAccountName !== null) {
+  if (counterpart !== null) {
     return {
-      title: t(`transfers.entryTitles.${kind}`, { name: otherAccountName }),
-      subtitle: joinCaptionParts([t('transfers.title'), note], language),
+      title: t(`transfers.entryTitles.${kind}`, { name: counterpart.accountName }),
+      subtitle: joinCaptionParts(
+        [describeExchange(counterpart, { t, language }) ?? t('transfers.title'), note],
+        language,
+      ),
     };
   }
   if (category !== null) {

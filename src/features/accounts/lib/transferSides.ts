@@ -64,14 +64,15 @@ export function swapSides(sides: TransferSides): TransferSides {
 }
 
 /**
- * Puts `account` on `side`. If the other side held it, that side takes the replaced account.
+ * Puts `account` on `side`. If the other side held it, the direction is reversed.
  * The destination amount is cleared when either currency changes, since it belonged to the previous pair.
  */
 export function replaceAccount(sides: TransferSides, side: TransferSide, account: AccountWithBalance): TransferSides {
   const otherSide = side === 'source' ? 'destination' : 'source';
+  if (sides[`${otherSide}Account`].id === account.id) return swapSides(sides);
+
   const nextSides = { ...sides };
   nextSides[`${side}Account`] = account;
-  if (sides[`${otherSide}Account`].id === account.id) nextSides[`${otherSide}Account`] = sides[`${side}Account`];
   if (sides[`${side}Account`].currencyCode !== account.currencyCode) nextSides.destinationAmount = '';
   return nextSides;
 }

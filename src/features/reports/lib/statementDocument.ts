@@ -1,4 +1,5 @@
 import type { Statement, StatementRow } from '@/src/data/repositories/statement';
+import { describeExchange } from '@/src/features/accounts/lib/entryDescription';
 import { isolateText, joinCaptionParts } from '@/src/shared/lib/direction';
 import { formatAmount } from '@/src/shared/lib/money';
 import { getCategoryName } from '@/src/shared/lib/recordNames';
@@ -11,9 +12,10 @@ import { formatAccountCaption, getBalanceLabels, getOpeningNote } from './statem
 /** Describes an entry in one phrase: `Cooking oil (Stock)`, `Transfer to Bank (for rent)` or `Daily sales`. */
 function describeEntry(row: StatementRow, { language, t }: DocumentContext): string {
   const note = isolateText(row.note, language);
-  if (row.otherAccountName !== null) {
-    const transfer = t(`reports.statement.transfers.${row.kind}`, { name: row.otherAccountName });
-    return note ? `${transfer} (${note})` : transfer;
+  if (row.counterpart !== null) {
+    const transfer = t(`reports.statement.transfers.${row.kind}`, { name: row.counterpart.accountName });
+    const details = joinCaptionParts([describeExchange(row.counterpart, { t, language }), row.note], language);
+    return details ? `${transfer} (${details})` : transfer;
   }
   if (row.category !== null) {
     const categoryName = isolateText(getCategoryName(row.category, language), language);
@@ -47,6 +49,7 @@ export function buildStatementDocument(statement: Statement, context: DocumentCo
   const labels = getBalanceLabels(position, context);
   const openingNote = getOpeningNote(statement, context);
   const notes = openingNote ? [openingNote] : [];
+  if (account.type === 'sarafi') notes.push(t('reports.statement.exchangerNote'));
   if (partLabel) notes.push(describeWholePeriod(statement, context), formatPartRows(position, t));
   const entryRows: TableRow[] =
     part.rows.length > 0
