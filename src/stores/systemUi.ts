@@ -2,17 +2,21 @@ import { create } from 'zustand';
 
 import { isContentHidden, runWhenUnlocked } from './lock';
 
-const useSystemUiStore = create(() => ({ openCount: 0 }));
+const useSystemUiStore = create<{ openRequests: symbol[] }>(() => ({ openRequests: [] }));
 
 /** Returns true while a system screen that the app itself opened is showing. */
 export function isSystemUiOpen(): boolean {
-  return useSystemUiStore.getState().openCount > 0;
+  return useSystemUiStore.getState().openRequests.length > 0;
+}
+
+export function clearSystemUiRequests(): void {
+  useSystemUiStore.setState({ openRequests: [] });
 }
 
 /** Calls `listener` each time that the app asks for a system screen. Returns the unsubscribe function. */
 export function subscribeToSystemUiRequests(listener: () => void): () => void {
   return useSystemUiStore.subscribe((state, previousState) => {
-    if (state.openCount > previousState.openCount) listener();
+    if (state.openRequests.length > previousState.openRequests.length) listener();
   });
 }
 
@@ -23,10 +27,13 @@ export function subscribeToSystemUiRequests(listener: () => void): () => void {
 export async function trackSystemUi<Result>(operation: () => Promise<Result>): Promise<Result> {
   // A PDF or a backup can become ready under the lock, and its share sheet would open above it.
   if (isContentHidden()) await new Promise<void>((resolve) => runWhenUnlocked(resolve));
-  useSystemUiStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
+  const request = Symbol();
+  useSystemUiStore.setState(({ openRequests }) => ({ openRequests: [...openRequests, request] }));
   try {
     return await operation();
   } finally {
-    useSystemUiStore.setState(({ openCount }) => ({ openCount: openCount - 1 }));
+    useSystemUiStore.setState(({ openRequests }) => ({
+      openRequests: openRequests.filter((other) => other !== request),
+    }));
   }
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { cleanupAsync, screen } from '@testing-library/react-native';
 
 import { listVendors } from '@/src/data/repositories/vendors';
 
@@ -19,6 +19,8 @@ async function openExpenseWithAmount(params = '') {
 }
 
 async function restartApp(initialUrl?: string) {
+  await cleanupAsync();
+  books.services.lifecycle.emitState('active');
   const app = await launchApp(books.services, initialUrl);
   // Each reopened form loads in steps of its own.
   await flushUpdates();
@@ -147,6 +149,15 @@ describe('in the background', () => {
     await emitLifecycleStates(books.services, 'background');
     await restartApp();
     await emitLifecycleStates(books.services, 'background');
+    await restartApp();
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('350');
+  });
+
+  test('a form that is recovered after the user has left again survives a second kill', async () => {
+    await openExpenseWithAmount();
+    await emitLifecycleStates(books.services, 'background');
+    await launchApp(books.services);
+    await flushUpdates();
     await restartApp();
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('350');
   });

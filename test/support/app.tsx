@@ -19,17 +19,22 @@ export async function flushUpdates() {
   for (let round = 0; round < FLUSH_ROUND_COUNT; round++) await advanceTimers(5);
 }
 
-/** Starts the app as a new process would. Calling it again with the same `services` is a restart. */
-export async function launchApp(services: Services, initialUrl = '/') {
-  await cleanupAsync();
-  toast.dismiss();
-  jest.requireMock('zustand').resetStores();
+/** Mounts the app with the stores as they are, as a new Android activity does in a running process. */
+export async function mountApp(services: Services, initialUrl = '/') {
   const result = renderRouter('./app', {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await flushUpdates();
   return result;
+}
+
+/** Starts the app as a new process would. Calling it again with the same `services` is a restart. */
+export async function launchApp(services: Services, initialUrl = '/') {
+  await cleanupAsync();
+  toast.dismiss();
+  jest.requireMock('zustand').resetStores();
+  return mountApp(services, initialUrl);
 }
 
 /** Presses the control that has `role` and whose label, or one line of text, is `name`. */

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useSettings } from '@/src/providers/BooksContext';
 import { useServices } from '@/src/providers/ServicesContext';
 import { getLockStatus, type LockStatus, resetLockState, useLockStatus } from '@/src/stores/lock';
-import { subscribeToSystemUiRequests } from '@/src/stores/systemUi';
+import { clearSystemUiRequests, subscribeToSystemUiRequests } from '@/src/stores/systemUi';
 
 import { dispatchLockEvent } from '../lockEvents';
 
@@ -16,6 +16,8 @@ export function useAppLock(): LockStatus {
 
   // The store outlives the React tree when Android destroys the activity. The next tree must start locked.
   useLayoutEffect(() => resetLockState, []);
+  // The camera call of a destroyed activity never settles, and would exempt every later departure from the lock.
+  useLayoutEffect(() => clearSystemUiRequests, []);
 
   useLayoutEffect(() => {
     dispatchLockEvent(lockEnabled ? 'enabled' : 'disabled', services);

@@ -12,6 +12,7 @@ import {
 } from '@/src/data/repositories/formDrafts';
 import { useDatabase } from '@/src/providers/DatabaseProvider';
 import { useServices } from '@/src/providers/ServicesContext';
+import type { AppLifecycle } from '@/src/services/appLifecycle';
 import type { FormActions } from '@/src/shared/forms/useFormActions';
 
 import { clearRecoveredDraft, getRecoveredDraft } from '../recoveredDrafts';
@@ -27,10 +28,10 @@ export function isAnyDraftFormOpen(): boolean {
  * Drafts are stored only while the system may kill the app: in the background, or with a picker open. A form that
  * is then saved or discarded has no draft, so it can never come back as a duplicate.
  */
-function synchronizeDrafts(database: Database, isAppActive: boolean): Promise<void> {
+function synchronizeDrafts(database: Database, lifecycle: AppLifecycle): Promise<void> {
   const drafts = [...draftReaders].reduce<FormDrafts>((merged, readDraft) => ({ ...merged, ...readDraft() }), {});
   const isPickerOpen = Object.values(drafts).some((draft) => draft.isPickerOpen);
-  return saveFormDrafts(database, isAppActive && !isPickerOpen ? {} : drafts);
+  return saveFormDrafts(database, lifecycle.getState() === 'active' && !isPickerOpen ? {} : drafts);
 }
 
 interface FormDraftOptions<Name extends FormName, Output> {
@@ -44,6 +45,8 @@ export interface FormDraftControls {
   /** True if the form was recovered, and the app was killed while its picker was open. */
   wasPickerInterrupted: boolean;
   recoveredPhotoPaths: string[];
+  /** Returns true once Android has destroyed the form's activity. Its draft and photos then belong to the next one. */
+  isActivityDestroyed(): boolean;
   /** Stores the drafts of all open forms, runs `pickPhotos`, and clears them again. */
   runWithStoredDraft<Result>(pickPhotos: () => Promise<Result>): Promise<Result>;
 }
@@ -60,7 +63,7 @@ export function useFormDraft<Name extends FormName, Output>({
   const { getValues, reset, subscribe } = form;
   const isDirty = useRef(false);
   const isPickerOpen = useRef(false);
-  const isAppActive = useRef(true);
+  const wasUnmountedInBackground = useRef(false);
   // After a failed write the stored draft is outdated, so the write is repeated when the form closes.
   const hasWriteFailed = useRef(false);
   const [recoveredDraft] = useState((): FormDraft<Name> | undefined => {
@@ -86,29 +89,35 @@ export function useFormDraft<Name extends FormName, Output>({
   });
 
   useEffect(() => {
-    const draftReader = (): FormDrafts => readDraft();
-    draftReaders.add(draftReader);
-    const unsubscribe = lifecycle.subscribe((state) => {
-      isAppActive.current = state === 'active';
-      synchronizeDrafts(database, isAppActive.current).catch(() => (hasWriteFailed.current = true));
-    });
+    const readOwnDraft = (): FormDrafts => readDraft();
+    function updateStoredDrafts(): void {
+      synchronizeDrafts(database, lifecycle).catch(() => (hasWriteFailed.current = true));
+    }
+
+    draftReaders.add(readOwnDraft);
+    const unsubscribe = lifecycle.subscribe(updateStoredDrafts);
+    // Start-up has cleared the recovered draft, and the user may have left before this form mounted.
+    if (lifecycle.getState() !== 'active') updateStoredDrafts();
     return () => {
-      draftReaders.delete(draftReader);
+      draftReaders.delete(readOwnDraft);
       unsubscribe();
-      if (hasWriteFailed.current) void Promise.allSettled([synchronizeDrafts(database, isAppActive.current)]);
+      wasUnmountedInBackground.current = lifecycle.getState() === 'background';
+      if (hasWriteFailed.current) void Promise.allSettled([synchronizeDrafts(database, lifecycle)]);
     };
   }, [database, lifecycle]);
 
   return {
     wasPickerInterrupted: recoveredDraft?.isPickerOpen ?? false,
     recoveredPhotoPaths: getDraftPhotoPaths({ [formName]: recoveredDraft }),
+    isActivityDestroyed: () => wasUnmountedInBackground.current,
     runWithStoredDraft(pickPhotos) {
       isPickerOpen.current = true;
-      return synchronizeDrafts(database, isAppActive.current)
+      return synchronizeDrafts(database, lifecycle)
         .then(pickPhotos)
         .finally(() => {
           isPickerOpen.current = false;
-          return synchronizeDrafts(database, isAppActive.current).catch(() => (hasWriteFailed.current = true));
+          if (wasUnmountedInBackground.current) return;
+          return synchronizeDrafts(database, lifecycle).catch(() => (hasWriteFailed.current = true));
         });
     },
   };

@@ -93,14 +93,13 @@ export function usePhotoAttachment({ draft, getRemainingCount, onAttach }: Photo
     if (draft.wasPickerInterrupted) void resumeInterruptedPicker();
   }, [draft.wasPickerInterrupted]);
 
-  useEffect(() => {
-    async function removeUnsavedPhotos(): Promise<void> {
-      await lastAttachment.current;
-      await removeUnreferencedPhotos(database, files, addedPaths.current);
-    }
-    // The next start removes a file that could not be deleted here.
-    return () => void Promise.allSettled([removeUnsavedPhotos()]);
-  }, [database, files]);
+  const removeUnsavedPhotos = useEffectEvent(async () => {
+    await lastAttachment.current;
+    if (!draft.isActivityDestroyed()) await removeUnreferencedPhotos(database, files, addedPaths.current);
+  });
+
+  // The next start removes a file that is not deleted here.
+  useEffect(() => () => void Promise.allSettled([removeUnsavedPhotos()]), []);
 
   return { isAttaching, attachPhotos };
 }
