@@ -23,7 +23,8 @@ async function writeFixtures(): Promise<void> {
     'books.sarjam': await createBackupBytes(books, SMALL_VOLUME_CAPACITY),
     'books.db': services.sqlDriver.exportBytes(),
   };
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  // Throws if this version already has fixtures.
+  mkdirSync(OUTPUT_DIRECTORY);
   for (const [fileName, content] of Object.entries(files)) writeFileSync(join(OUTPUT_DIRECTORY, fileName), content);
 }
 
