@@ -3,15 +3,15 @@ import { create } from 'zustand';
 import { i18n } from '@/src/i18n/i18n';
 import type { Language } from '@/src/shared/lib/language';
 
-const useLanguageStore = create<{ language: Language }>(() => ({ language: 'en' }));
+const useActiveLanguageStore = create<{ language: Language }>(() => ({ language: 'en' }));
 
 export function useLanguage(): Language {
-  return useLanguageStore((state) => state.language);
+  return useActiveLanguageStore((state) => state.language);
 }
 
 /** Switches the strings, digits, calendar and layout. It does not save the setting. */
 export function activateLanguage(language: Language): void {
   // The resources are bundled, so the change is synchronous.
   void i18n.changeLanguage(language);
-  useLanguageStore.setState({ language });
+  useActiveLanguageStore.setState({ language });
 }

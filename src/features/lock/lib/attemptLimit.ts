@@ -1,5 +1,5 @@
 export const MAX_ATTEMPT_COUNT = 5;
-export const LOCKOUT_DURATION_MS = 30_000;
+const LOCKOUT_DURATION_MS = 30_000;
 
 export interface Attempts {
   /** Since the last correct passcode, or the start of the last lockout. */

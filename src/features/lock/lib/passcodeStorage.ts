@@ -6,7 +6,7 @@ import { type Attempts, NO_ATTEMPTS } from './attemptLimit';
 
 // The salt and the hash share one item, so that an interrupted write cannot separate them.
 export const CREDENTIAL_KEY = 'lock.credential';
-export const ATTEMPTS_KEY = 'lock.attempts';
+const ATTEMPTS_KEY = 'lock.attempts';
 
 const credentialSchema = z.object({ salt: z.string(), hash: z.string() });
 const attemptsSchema = z.object({

@@ -36,20 +36,20 @@ function sumNumbers(values: number[]): number {
 }
 
 function layOutColumns(columns: TableColumn[], rows: TableRow<string>[]): Pick<TableLayout, 'fontSize' | 'columns'> {
-  const demands = columns.map((column, index) => {
+  const columnSizes = columns.map((column, index) => {
     if (column.type === 'text') return { column, relativeWidth: 0, flex: column.flex ?? 1 };
     const maxLength = rows.reduce((max, row) => Math.max(max, row.cells[index]?.length ?? 0), column.heading.length);
     return { column, relativeWidth: Math.max(maxLength, MIN_FIGURE_LENGTH) * FIGURE_CHARACTER_WIDTH, flex: 0 };
   });
 
   const availableWidth = PAGE.width - columns.length * 2 * TABLE.cellPaddingX;
-  const totalRelativeWidth = sumNumbers(demands.map((demand) => demand.relativeWidth));
+  const totalRelativeWidth = sumNumbers(columnSizes.map((size) => size.relativeWidth));
   const fontSize = Math.min(BODY_TEXT.fontSize, Math.floor((availableWidth - MIN_TEXT_WIDTH) / totalRelativeWidth));
-  const flexUnit = (availableWidth - totalRelativeWidth * fontSize) / sumNumbers(demands.map((demand) => demand.flex));
+  const flexUnit = (availableWidth - totalRelativeWidth * fontSize) / sumNumbers(columnSizes.map((size) => size.flex));
 
   return {
     fontSize,
-    columns: demands.map(({ column, relativeWidth, flex }) => ({
+    columns: columnSizes.map(({ column, relativeWidth, flex }) => ({
       ...column,
       width: Math.floor(relativeWidth * fontSize + flex * flexUnit),
     })),
