@@ -5,7 +5,7 @@ import { getLines, printHtml } from './support/pdf';
 import { getButton, test } from './support/test';
 
 /** Presses `buttonName`, and prints the HTML that the app handed to the printer. */
-async function exportLines(page: Page, buttonName: string) {
+async function exportPdfLines(page: Page, buttonName: string) {
   await getButton(page, buttonName).click();
   const frame = page.locator('#printed-document');
   const html = await frame.getAttribute('srcdoc');
@@ -27,7 +27,7 @@ test('acceptance: a statement PDF shows the opening balance, the deposit and the
   await saveForm(page);
   await getButton(page, 'Statement').click();
 
-  expect((await exportLines(page, 'Share PDF')).slice(-4, -1)).toEqual([
+  expect((await exportPdfLines(page, 'Share PDF')).slice(-4, -1)).toEqual([
     'Opening balance 1,000',
     '8 Jan 2027 Deposit 500 1,500',
     'Closing balance 500 0 1,500',
@@ -43,7 +43,7 @@ test('acceptance: the PDF of a journal filtered by category has only its rows an
   const [expenseCount, total] = listSummary.match(/[\d,]+/g)!;
   await getButton(page, 'Export PDF').click();
 
-  const lines = await exportLines(page, 'Print');
+  const lines = await exportPdfLines(page, 'Print');
   const rowCategories = lines.filter((line) => /^\d+ \w{3} \d{4} /.test(line)).map((line) => line.split(' ').at(-2));
   expect(rowCategories).toEqual(Array(Number(expenseCount)).fill('Meals'));
   expect(lines).toEqual(

@@ -45,11 +45,17 @@ describe('making a backup', () => {
     expect(screen.getByText(/Anyone who has a backup file can read it/)).toBeOnTheScreen();
   });
 
-  test('saves one file to the phone, and keeps no second copy', async () => {
+  test('saves one file to the phone', async () => {
     const { services } = await openBackupScreen();
     await pressControl('Save to phone');
     expect(await screen.findByText('Backup saved')).toBeOnTheScreen();
     expect(services.documents.savedFiles).toMatchObject([{ fileName: 'Sarjam-2027-01-08.sarjam' }]);
+  });
+
+  test('keeps no second copy of a saved file', async () => {
+    const { services } = await openBackupScreen();
+    await pressControl('Save to phone');
+    expect(await screen.findByText('Backup saved')).toBeOnTheScreen();
     expect(await services.files.temporary.listFileNames()).toEqual([]);
   });
 

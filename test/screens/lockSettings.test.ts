@@ -101,12 +101,18 @@ describe('turning the lock on', () => {
 });
 
 describe('turning the lock off', () => {
-  test('deletes the hash and ends the app switcher protection', async () => {
+  test('deletes the hash', async () => {
     const { services } = await openWithLockOn();
     await pressControl('App lock', 'switch');
     await enterPasscode(PASSCODE);
     expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
     expect(services.secureStore.items.size).toBe(0);
+  });
+
+  test('ends the app switcher protection', async () => {
+    const { services } = await openWithLockOn();
+    await pressControl('App lock', 'switch');
+    await enterPasscode(PASSCODE);
     expect(services.screenPrivacy.isProtected).toBe(false);
   });
 

@@ -103,6 +103,12 @@ describe('attaching', () => {
     await attachReceipt();
     await pressControl('Save, add another');
     expect(countReceiptThumbnails()).toBe(0);
+  });
+
+  test('keeps the file of a saved receipt when the next expense is closed', async () => {
+    await openNewExpense();
+    await attachReceipt();
+    await pressControl('Save, add another');
     await pressControl('Close');
     expect(await listPhotoFiles()).toHaveLength(1);
   });

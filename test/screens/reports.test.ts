@@ -3,10 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { Language } from '@/src/shared/lib/language';
 
 import { launchApp, pressControl } from '../support/app';
-import { createTestBooks, failStatements } from '../support/books';
+import { createTestBooks, failStatements, JANUARY } from '../support/books';
 import { createRowLabels } from '../support/reports';
-
-const JANUARY = { start: '2027-01-01', end: '2027-01-31' };
 
 async function openReports(query = '', language: Language = 'en') {
   const books = await createTestBooks({ language });
@@ -104,9 +102,9 @@ test.each([
 
 test('reads again after a failure', async () => {
   const { services } = await openReports();
-  const restoreStatements = failStatements(services, /from "entries"/);
+  const stopFailing = failStatements(services, /from "entries"/);
   await pressControl('Previous month');
-  restoreStatements();
+  stopFailing();
   await pressControl('Try again');
   expect(screen.getByText('Closing balance')).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import { createFakeServices, type FakeServices } from '../fakes/services';
 
 /** The fake clock's date. */
 export const TODAY = '2027-01-08';
+export const JANUARY = { start: '2027-01-01', end: '2027-01-31' };
 
 export type TestBooks = Awaited<ReturnType<typeof createTestBooks>>;
 

@@ -10,7 +10,7 @@ import { advanceTimers, fillField, flushUpdates } from './app';
 import { createTestBooks } from './books';
 
 export const PASSCODE = '1234';
-export const WRONG_PASSCODE = '9999';
+const WRONG_PASSCODE = '9999';
 
 /** Returns books whose lock is on, with `PASSCODE`. */
 export async function createLockedBooks(options: { language?: Language; biometricEnabled?: boolean } = {}) {

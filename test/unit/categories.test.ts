@@ -5,7 +5,7 @@ import { CATEGORY_COLORS } from '@/src/theme/categoryColors';
 import { createTestBooks } from '../support/books';
 
 const GENERAL = { name: 'General', presetKey: 'general' } as const;
-const buildCustom = (name: string) => ({ name, presetKey: null });
+const buildCustomCategory = (name: string) => ({ name, presetKey: null });
 
 describe('the repository', () => {
   test('gives a suggestion the least used colour', async () => {
@@ -36,7 +36,7 @@ test.each([
   ['🚗', false],
   ['General 2', false],
 ])('isCategoryNameTaken(%j) is %s', (name, expected) => {
-  expect(isCategoryNameTaken(name, [GENERAL, buildCustom('کرایه'), buildCustom('🐑')])).toBe(expected);
+  expect(isCategoryNameTaken(name, [GENERAL, buildCustomCategory('کرایه'), buildCustomCategory('🐑')])).toBe(expected);
 });
 
 describe('listSuggestions', () => {
@@ -45,18 +45,19 @@ describe('listSuggestions', () => {
     expect(listSuggestions('household', [GENERAL])).not.toContain('wages');
   });
 
-  test.each([{ name: 'Wages', presetKey: 'wages' } as const, buildCustom('wages'), buildCustom('معاش کارمندان')])(
-    'omits a preset that exists as %j',
-    (category) => {
-      expect(listSuggestions('shop', [category])).not.toContain('wages');
-    },
-  );
+  test.each([
+    { name: 'Wages', presetKey: 'wages' } as const,
+    buildCustomCategory('wages'),
+    buildCustomCategory('معاش کارمندان'),
+  ])('omits a preset that exists as %j', (category) => {
+    expect(listSuggestions('shop', [category])).not.toContain('wages');
+  });
 });
 
 test.each([
   ['عمومی', GENERAL],
-  ['خورد و ریز', buildCustom('خورد و ریز')],
-  ['General', buildCustom('General')],
+  ['خورد و ریز', buildCustomCategory('خورد و ریز')],
+  ['General', buildCustomCategory('General')],
 ])('resolveStoredName stores %j, typed in Dari, as %j', (typedName, expected) => {
   expect(resolveStoredName(typedName, GENERAL, 'fa')).toEqual(expected);
 });

@@ -13,7 +13,7 @@ import { sumAmounts } from '@/src/shared/lib/money';
 import { createTestBooks, type TestBooks } from '../support/books';
 
 describe('getCashOnHand', () => {
-  const getAfghanis = async ({ database }: TestBooks) =>
+  const getAfghaniCashOnHand = async ({ database }: TestBooks) =>
     getCashOnHand(await listAccounts(database), await getCurrency(database, 'AFN'));
 
   test('sums one currency by account type, debts included', async () => {
@@ -22,7 +22,7 @@ describe('getCashOnHand', () => {
     await books.addAccount({ openingBalance: 100 });
     await books.addAccount({ openingBalance: 200 });
     await books.addAccount({ currencyCode: 'USD', openingBalance: 7 });
-    expect(await getAfghanis(books)).toMatchObject({
+    expect(await getAfghaniCashOnHand(books)).toMatchObject({
       total: 250,
       subtotals: [
         { type: 'cash', total: 300 },
@@ -34,7 +34,7 @@ describe('getCashOnHand', () => {
   test('excludes archived accounts', async () => {
     const books = await createTestBooks();
     await setAccountArchived(books.database, await books.addAccount({ openingBalance: 100 }), true);
-    expect(await getAfghanis(books)).toMatchObject({ total: 0, subtotals: [] });
+    expect(await getAfghaniCashOnHand(books)).toMatchObject({ total: 0, subtotals: [] });
   });
 });
 

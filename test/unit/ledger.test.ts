@@ -5,10 +5,8 @@ import { findFirstEntryDate, getPlainEntry, updateEntry } from '@/src/data/repos
 import { getAccountSummary, getLedgerPage, LEDGER_PAGE_SIZE } from '@/src/data/repositories/ledger';
 import { addDays } from '@/src/shared/lib/isoDate';
 
-import { createTestBooks, type TestBooks, TODAY } from '../support/books';
+import { createTestBooks, JANUARY, type TestBooks, TODAY } from '../support/books';
 import { getQueryPlan } from '../support/queryPlans';
-
-const JANUARY = { start: '2027-01-01', end: '2027-01-31' };
 
 async function listPages({ database }: TestBooks, accountId: string) {
   let page = await getLedgerPage(database, accountId, null);

@@ -2,12 +2,11 @@ import { setCategoryArchived } from '@/src/data/repositories/categories';
 import { getMonthlySpending, getSpending } from '@/src/data/repositories/spending';
 import type { Calendar, CalendarMonth } from '@/src/shared/lib/calendar';
 
-import { createTestBooks } from '../support/books';
+import { createTestBooks, JANUARY } from '../support/books';
 import { getQueryPlan } from '../support/queryPlans';
 
 const buildMonth = (year: number, month: number, calendar: Calendar = 'gregorian') => ({ calendar, year, month });
 
-const JANUARY = { start: '2027-01-01', end: '2027-01-31' };
 const DECEMBER_AND_JANUARY = [buildMonth(2026, 12), buildMonth(2027, 1)];
 
 describe('getSpending', () => {

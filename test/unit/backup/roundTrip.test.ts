@@ -31,12 +31,12 @@ async function restoreOnNewPhone(source: TestBooks, volumeCapacity?: number) {
 async function readViews({ database }: TestBooks, searchQueries: string[]) {
   const accounts = await listAccounts(database);
   const filter = { currencyCode: 'AFN', range: null, categoryId: null, vendorId: null };
-  const search = async (searchQuery: string) =>
+  const searchJournal = async (searchQuery: string) =>
     (await getJournalExport(database, { ...filter, searchQuery }, 'en')).rows;
   return {
     accounts,
     ledgers: await Promise.all(accounts.map((account) => getLedgerPage(database, account.id, null))),
-    searchResults: await Promise.all(searchQueries.map(search)),
+    searchResults: await Promise.all(searchQueries.map(searchJournal)),
   };
 }
 

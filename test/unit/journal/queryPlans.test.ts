@@ -3,10 +3,8 @@ import { getJournalSummary } from '@/src/data/repositories/journalSummary';
 import { getVendorProfile } from '@/src/data/repositories/vendorTotals';
 import { createEmptyFilter } from '@/src/features/journals/lib/emptyFilter';
 
-import { createTestBooks, type TestBooks, TODAY } from '../../support/books';
+import { createTestBooks, JANUARY, type TestBooks, TODAY } from '../../support/books';
 import { getQueryPlan } from '../../support/queryPlans';
-
-const RANGE = { start: '2027-01-01', end: '2027-01-31' };
 
 let books: TestBooks;
 let vendorId: string;
@@ -19,9 +17,9 @@ beforeAll(async () => {
 
 const FILTERS: [string, () => Partial<ExpenseFilter>][] = [
   ['no filter', () => ({})],
-  ['a range', () => ({ range: RANGE })],
+  ['a range', () => ({ range: JANUARY })],
   ['a category', () => ({ categoryId: books.generalCategoryId })],
-  ['a vendor and a range', () => ({ vendorId, range: RANGE })],
+  ['a vendor and a range', () => ({ vendorId, range: JANUARY })],
   ['a search for a description', () => ({ searchQuery: 'flour' })],
   ['a search that matches names and an amount', () => ({ searchQuery: 'g 100' })],
 ];

@@ -10,7 +10,7 @@ import { buildSummaryDocument } from '@/src/features/reports/lib/summaryDocument
 import type { DateRange } from '@/src/shared/lib/isoDate';
 import type { Language } from '@/src/shared/lib/language';
 
-import { createTestBooks } from '../../support/books';
+import { createTestBooks, JANUARY } from '../../support/books';
 import {
   createDocumentContext,
   createRowLabels,
@@ -19,8 +19,6 @@ import {
   parseTableRows,
   parseTexts,
 } from '../../support/reports';
-
-const JANUARY = { start: '2027-01-01', end: '2027-01-31' };
 
 async function createPrintableBooks(language: Language = 'en', reportHeaderName = '') {
   const books = await createTestBooks();

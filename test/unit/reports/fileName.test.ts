@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { buildFileName } from '@/src/features/reports/lib/fileName';
 
+import { JANUARY } from '../../support/books';
 import { createDocumentContext } from '../../support/reports';
 
-const JANUARY = { start: '2027-01-01', end: '2027-01-31' };
 const [english, dari] = [createDocumentContext('en'), createDocumentContext('fa')];
 
 test.each([

@@ -1,10 +1,8 @@
 import { setAccountArchived } from '@/src/data/repositories/accounts';
 import { getReport } from '@/src/data/repositories/report';
 
-import { createTestBooks } from '../../support/books';
+import { createTestBooks, JANUARY } from '../../support/books';
 import { getQueryPlan } from '../../support/queryPlans';
-
-const JANUARY = { start: '2027-01-01', end: '2027-01-31' };
 
 async function createBooksWithAccount() {
   const books = await createTestBooks();
