@@ -10,7 +10,7 @@ import { requireRow } from '../ruleError';
 import { categories, expenses, receiptPhotos, vendors } from '../schema';
 import { buildFilterCondition, type ExpenseFilter, type ResolvedExpenseFilter } from './expenseFilter';
 import { type JournalSummary, selectJournalSummary } from './journalSummary';
-import { selectSpending, type Spending } from './spending';
+import { selectPeriodSpending, selectSpending, type Spending } from './spending';
 import type { RowWindow } from './statement';
 
 export type { ExpenseFilter };
@@ -69,6 +69,14 @@ function selectDayTotals(orm: Orm, filter: ResolvedExpenseFilter): Promise<{ dat
     .where(buildFilterCondition(filter))
     .groupBy(expenses.date)
     .orderBy(desc(expenses.date));
+}
+
+/** A filter by dates alone has an index that needs no sort. */
+function selectFilteredSpending(orm: Orm, filter: ResolvedExpenseFilter): Promise<Spending> {
+  const isRangeOnly = filter.categoryId === null && filter.vendorId === null && filter.searchTerms.length === 0;
+  return isRangeOnly
+    ? selectPeriodSpending(orm, filter.currencyCode, filter.range)
+    : selectSpending(orm, buildFilterCondition(filter));
 }
 
 /** Totals the oldest `rowCount` expenses that meet `condition`. */
@@ -139,7 +147,7 @@ export function getJournalExport(
       rows,
       offset,
       precedingTotal: await selectOldestTotal(orm, condition, offset),
-      spending: await selectSpending(orm, condition),
+      spending: await selectFilteredSpending(orm, summary.resolvedFilter),
     };
   });
 }
