@@ -5,16 +5,7 @@ import { cleanupAsync, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../fakes/services';
 import { fillField, flushUpdates, launchApp, mountApp } from '../support/app';
 import { attachReceipt } from '../support/expenses';
-import {
-  advanceSeconds,
-  createLockedBooks,
-  emitLifecycleStates,
-  enterPasscode,
-  isLockScreenShown,
-  PASSCODE,
-} from '../support/lock';
-
-const PICKER_DELAY_SECONDS = 60;
+import { createLockedBooks, emitLifecycleStates, enterPasscode, isLockScreenShown, PASSCODE } from '../support/lock';
 
 let services: FakeServices;
 
@@ -37,21 +28,26 @@ async function createActivity() {
   await flushUpdates();
 }
 
-async function attachDelayedReceipt() {
-  services.photoPicker.whileOpen = () => new Promise((resolve) => setTimeout(resolve, PICKER_DELAY_SECONDS * 1000));
+/** Opens the camera, and returns the function that delivers its photo. */
+async function openCamera() {
+  let closePicker = () => {};
+  services.photoPicker.whileOpen = () => new Promise((resolve) => (closePicker = resolve));
   await attachReceipt();
+  return async () => {
+    closePicker();
+    await flushUpdates();
+  };
 }
 
 test('the new activity starts locked, although the camera had exempted the departure', async () => {
-  await attachDelayedReceipt();
+  await openCamera();
   await destroyActivity();
   await createActivity();
   expect(isLockScreenShown()).toBe(true);
 });
 
 test('a camera call that never settles exempts no later departure from the lock', async () => {
-  services.photoPicker.whileOpen = () => new Promise(() => {});
-  await attachReceipt();
+  await openCamera();
   await destroyActivity();
   await createActivity();
   await enterPasscode(PASSCODE);
@@ -60,9 +56,9 @@ test('a camera call that never settles exempts no later departure from the lock'
 });
 
 test('a photo that arrives between the two activities does not clear the draft', async () => {
-  await attachDelayedReceipt();
+  const deliverPhoto = await openCamera();
   await destroyActivity();
-  await advanceSeconds(services, PICKER_DELAY_SECONDS);
+  await deliverPhoto();
   await createActivity();
   await enterPasscode(PASSCODE);
   expect(screen.getByLabelText('Amount', { includeHiddenElements: true })).toHaveDisplayValue('350');
@@ -71,9 +67,9 @@ test('a photo that arrives between the two activities does not clear the draft',
 test('a photo that arrives after the recovery does not delete the files of the recovered form', async () => {
   await attachReceipt();
   const [recoveredPath] = await services.files.photos.listFileNames();
-  await attachDelayedReceipt();
+  const deliverPhoto = await openCamera();
   await destroyActivity();
   await createActivity();
-  await advanceSeconds(services, PICKER_DELAY_SECONDS);
+  await deliverPhoto();
   expect(await services.files.photos.listFileNames()).toContain(recoveredPath);
 });
