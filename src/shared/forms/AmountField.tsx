@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
@@ -56,6 +56,15 @@ export function AmountField<Values extends FieldValues, Output>({
   const { figure, expression } = getAmountDisplay(value, getAmountFormat(currency), language);
   const showMinusSign = isNegative && findTypedAmount(value, currency) !== null;
   const unsignedColor = value === '' ? 'secondaryText' : 'text';
+  const inputRef = useRef<TextInput>(null);
+
+  // Android keeps the keyboard of the previous field open when this one takes the focus, by a tap or from the form.
+  useImperativeHandle(ref, () => ({
+    focus() {
+      Keyboard.dismiss();
+      inputRef.current?.focus();
+    },
+  }));
 
   return (
     <View style={isCompact ? styles.compactField : styles.field}>
@@ -70,16 +79,16 @@ export function AmountField<Values extends FieldValues, Output>({
           />
         </View>
         <TextInput
-          ref={ref}
+          ref={inputRef}
           aria-label={label}
           autoFocus={autoFocus}
           autoCorrect={false}
           showSoftInputOnFocus={false}
+          selectionHandleColor="transparent"
           value={value}
           style={styles.input}
           onChangeText={onChange}
           onFocus={onFocus}
-          // Android keeps the keyboard of the previous field open when this one takes the focus.
           onPressIn={Keyboard.dismiss}
         />
       </View>

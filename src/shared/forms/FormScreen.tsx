@@ -14,6 +14,9 @@ import { ScreenHeader } from '../layout/ScreenHeader';
 import { Button } from '../ui/Button';
 import { DiscardGuard, type DiscardGuardProps } from './DiscardGuard';
 
+/** iOS reports the shortcut bar of an input without a keyboard as a visible keyboard. */
+const MAX_SHORTCUT_BAR_HEIGHT = 100;
+
 interface FormScreenProps extends PropsWithChildren {
   title: string;
   onSave(): void;
@@ -37,7 +40,7 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps & DiscardGuardProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible && state.height > MAX_SHORTCUT_BAR_HEIGHT);
   const [buttonsHeight, setButtonsHeight] = useState(0);
   const isKeypadVisible = Boolean(keypad) && !isKeyboardVisible;
 

@@ -58,7 +58,8 @@ export function TextField<Values extends FieldValues, Output>({
             ref={inputRef}
             aria-label={label}
             placeholder={label}
-            enterKeyHint="done"
+            // On a phone pad, iOS would show the hint as a toolbar button with an English label.
+            enterKeyHint={inputProps.keyboardType === 'phone-pad' ? undefined : 'done'}
             value={value}
             onChangeText={onChange}
             onFocus={(event) => {

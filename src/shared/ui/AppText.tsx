@@ -21,6 +21,8 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
   return (
     <Text
       {...textProps}
+      // Unlike `View`, `Text` does not convert `aria-live` itself.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[styles[variant], directionStyle, { color: colors[color] }, align && { textAlign: align }, style]}
     />
   );

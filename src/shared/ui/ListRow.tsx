@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  // Yoga ignores the basis of a row's only flexible child if it also shrinks, and then never wraps the row.
+  titles: { flexGrow: 1, maxWidth: '100%' },
   trailing: { maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -16,6 +16,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: { value: Value; label: string }[];
   value: Value;
+  /** Sizes the control to its labels. Required inside a row, where Yoga lets growing segments take all its width. */
+  isCompact?: boolean;
   onChange(value: Value): void;
 }
 
@@ -23,6 +25,7 @@ export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
+  isCompact = false,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
@@ -36,7 +39,7 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.growingTarget]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
@@ -63,12 +66,12 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.primaryTint,
   },
   target: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: TRACK_INSET + TRACK_PADDING,
   },
+  growingTarget: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -54,7 +54,7 @@ const useStyles = defineStyles((colors) => ({
   row: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
   body: { flex: 1, gap: spacing.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.sm },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 110, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  names: { flexGrow: 1, flexBasis: 110, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flexShrink: 1 },
   track: { borderRadius: radii.pill, backgroundColor: colors.primaryTint },
   bar: { height: 6, minWidth: 6, borderRadius: radii.pill },

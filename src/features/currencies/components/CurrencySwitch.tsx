@@ -35,6 +35,7 @@ export function CurrencySwitch({ currency, onChange }: CurrencySwitchProps): Rea
         label={t('common.currency')}
         options={options}
         value={currency.code}
+        isCompact
         onChange={selectCurrency}
       />
     );

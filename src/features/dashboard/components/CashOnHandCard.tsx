@@ -111,5 +111,5 @@ const useStyles = defineStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.brandOverlay,
   },
-  currencyName: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  currencyName: { flexGrow: 1, flexBasis: 80 },
 }));

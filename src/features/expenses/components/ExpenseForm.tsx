@@ -99,5 +99,5 @@ export function ExpenseForm({ title, expense, choices, preset }: ExpenseFormOpti
 const styles = StyleSheet.create({
   currencySwitch: { alignItems: 'center' },
   vendorRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  vendor: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH },
+  vendor: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
 });

@@ -33,8 +33,9 @@ export function JournalFooter({ summary, onExport }: { summary: JournalSummary; 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // The children stretch: Yoga gives a centred button in a wrapped row the height of all its lines.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // The total takes the spare width of a shared line. A button that has wrapped fills its own line.
-  total: { flexGrow: 100, maxWidth: '100%' },
+  total: { flexGrow: 100, maxWidth: '100%', justifyContent: 'center' },
   button: { flexGrow: 1, minWidth: 140 },
 });

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +24,8 @@ export function PhotoViewerScreen(): ReactNode {
   if (!request) return <NotFoundScreen />;
   return (
     <ColorSchemeContext value="dark">
+      {/* From iOS 26 a swipe anywhere goes back, which competes with panning the photo. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <StatusBar style="light" />
       <PhotoViewer {...request} />
     </ColorSchemeContext>
