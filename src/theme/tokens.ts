@@ -15,5 +15,5 @@ export const contentColumn = {
   paddingHorizontal: spacing.screenEdge,
 } as const;
 
-/** The limit of system text scaling inside fixed grids: the tab bar, keypads and the calendar. */
+/** The limit of system text scaling inside fixed grids: the tab bar, segments, keypads and the calendar. */
 export const GRID_FONT_SCALE_LIMIT = 1.3;

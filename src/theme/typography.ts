@@ -17,3 +17,11 @@ export const textStyles = {
 } as const;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** The size at which system text scaling stops. Body text passes 200% before it, and a title's words still fit. */
+export const MAX_SCALED_FONT_SIZE = 36;
+
+/** Returns the scale at which text of `variant` reaches `maxFontSize`. It never shrinks the text. */
+export function getFontScaleLimit(variant: TextVariant, maxFontSize = MAX_SCALED_FONT_SIZE): number {
+  return Math.max(1, maxFontSize / textStyles[variant].fontSize);
+}

@@ -48,9 +48,10 @@ test('opens on this month when a link starts before the Solar Hijri calendar doe
   expect(screen.getByRole('button', { name: 'جدی ۱۴۰۵' })).toBeOnTheScreen();
 });
 
-test('does not step into a month that has not begun', async () => {
+test('steps into a month that has not begun, since an entry can be dated ahead', async () => {
   await openReports();
-  expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+  await pressControl('Next month');
+  expect(screen.getByRole('button', { name: 'February 2027' })).toBeOnTheScreen();
 });
 
 test("opens a category's expenses of the period", async () => {

@@ -15,6 +15,7 @@ import { contentColumn, durations, radii, spacing } from '@/src/theme/tokens';
 
 import { useBackButton } from '../hooks/useBackButton';
 import { AppText } from '../ui/AppText';
+import { DOUBLE_TAP_TIMEOUT_MS, DoubleTapGuard } from '../ui/DoubleTapGuard';
 
 const ANIMATION_CONFIG = { duration: durations.medium };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -55,7 +56,8 @@ export function Sheet(props: SheetProps): ReactNode {
 
   useEffect(() => {
     if (phase !== 'closing') return;
-    const timeout = setTimeout(() => setPhase('closed'), durations.medium);
+    // The sheet outlasts its animation, so that a double tap does not reach what lies under it.
+    const timeout = setTimeout(() => setPhase('closed'), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timeout);
   }, [phase]);
 
@@ -89,7 +91,7 @@ function PresentedSheet({ isOpen, onClose, title, isFullHeight = false, children
       role="dialog"
       aria-label={title}
       aria-hidden={!isOpen}
-      style={isOpen ? styles.overlay : styles.closingOverlay}
+      style={StyleSheet.absoluteFill}
       onAccessibilityEscape={onClose}
     >
       <BottomSheet
@@ -119,6 +121,7 @@ function PresentedSheet({ isOpen, onClose, title, isFullHeight = false, children
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {!isOpen && <DoubleTapGuard />}
     </View>
   );
 }
@@ -148,8 +151,6 @@ function SheetHandle(): ReactNode {
 }
 
 const useStyles = defineStyles((colors) => ({
-  overlay: { ...StyleSheet.absoluteFill },
-  closingOverlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   background: {
     ...StyleSheet.absoluteFill,
     pointerEvents: 'none',

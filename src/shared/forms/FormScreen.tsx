@@ -12,6 +12,7 @@ import { Screen } from '../layout/Screen';
 import { ScreenFooter } from '../layout/ScreenFooter';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Button } from '../ui/Button';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { DiscardGuard, type DiscardGuardProps } from './DiscardGuard';
 
 /** iOS reports the shortcut bar of an input without a keyboard as a visible keyboard. */
@@ -62,6 +63,8 @@ export function FormScreen<Values extends FieldValues, Output>({
             <FooterButtons secondaryButton={secondaryButton}>
               <Button label={t('common.save')} isBusy={actions.isWriting} onPress={onSave} />
             </FooterButtons>
+            {/* Mounts with the form, and again after each write. */}
+            {!actions.isWriting && <DoubleTapGuard />}
           </View>
         </ScreenFooter>
       </KeyboardStickyView>

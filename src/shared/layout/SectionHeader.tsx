@@ -8,7 +8,7 @@ import { AppText } from '../ui/AppText';
 export function SectionHeader({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="label" color="secondaryText">
+      <AppText role="heading" variant="label" color="secondaryText" style={styles.title}>
         {title}
       </AppText>
       {trailing}
@@ -21,9 +21,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: spacing.md,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useLanguage } from '@/src/stores/language';
 import type { ColorName } from '@/src/theme/colors';
-import { textStyles, type TextVariant } from '@/src/theme/typography';
+import { getFontScaleLimit, textStyles, type TextVariant } from '@/src/theme/typography';
 import { useColors } from '@/src/theme/useColors';
 
 import { getTextDirectionStyle } from '../lib/direction';
@@ -20,6 +20,7 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
   const directionStyle = getTextDirectionStyle(useLanguage());
   return (
     <Text
+      maxFontSizeMultiplier={getFontScaleLimit(variant)}
       {...textProps}
       // Unlike `View`, `Text` does not convert `aria-live` itself.
       accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}

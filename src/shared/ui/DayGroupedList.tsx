@@ -10,6 +10,7 @@ import { SectionHeader } from '../layout/SectionHeader';
 import { formatDayHeading } from '../lib/dateFormat';
 import type { IsoDate } from '../lib/isoDate';
 import { CardSlice } from './CardSlice';
+import { ListCell } from './ListCell';
 
 interface DatedRow {
   id: string;
@@ -43,6 +44,7 @@ export function DayGroupedList<Row extends DatedRow>({
   return (
     <FlashList
       data={rows}
+      CellRendererComponent={ListCell}
       keyExtractor={(row) => row.id}
       getItemType={(row, index) => (isFirstOfDay(row, index) ? 'firstOfDay' : 'row')}
       renderItem={({ item: row, index }) => {

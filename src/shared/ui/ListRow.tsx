@@ -30,16 +30,17 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const lineCount = Math.ceil(2 * fontScale);
   const content = (
     <>
       {leading}
       <View style={styles.body}>
         <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <AppText variant="bodyBold" numberOfLines={2}>
+          <AppText variant="bodyBold" numberOfLines={lineCount}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+            <AppText variant="caption" color="secondaryText" numberOfLines={lineCount}>
               {subtitle}
             </AppText>
           ) : null}

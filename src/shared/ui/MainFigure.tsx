@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { type FlexStyle, StyleSheet, View } from 'react-native';
+import { type FlexStyle, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/src/theme/colors';
-import { spacing } from '@/src/theme/tokens';
-import { textStyles } from '@/src/theme/typography';
+import { GRID_FONT_SCALE_LIMIT, spacing } from '@/src/theme/tokens';
+import { getFontScaleLimit, textStyles } from '@/src/theme/typography';
 
 import { getFittingFontSize } from '../lib/figureWidth';
 import { AppText } from './AppText';
@@ -31,7 +31,9 @@ export function MainFigure({
   justify,
 }: MainFigureProps): ReactNode {
   const [width, setWidth] = useState(0);
-  const maxFontSize = textStyles[variant].fontSize;
+  const scale = Math.min(useWindowDimensions().fontScale, getFontScaleLimit(variant));
+  const maxFontSize = textStyles[variant].fontSize * scale;
+  const lineHeight = textStyles[variant].lineHeight * scale;
   const fontSize = width > 0 ? getFittingFontSize(figure, width - RESERVED_UNIT_WIDTH, maxFontSize) : maxFontSize;
 
   return (
@@ -39,10 +41,14 @@ export function MainFigure({
       style={[styles.row, { justifyContent: justify }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <AppText variant={variant} color={color} allowFontScaling={false} style={{ fontSize }}>
+      <AppText variant={variant} color={color} allowFontScaling={false} style={{ fontSize, lineHeight }}>
         {figure}
       </AppText>
-      <AppText variant={variant === 'title' ? 'caption' : 'bodyBold'} color={unitColor}>
+      <AppText
+        variant={variant === 'title' ? 'caption' : 'bodyBold'}
+        color={unitColor}
+        maxFontSizeMultiplier={GRID_FONT_SCALE_LIMIT}
+      >
         {unit}
       </AppText>
     </View>

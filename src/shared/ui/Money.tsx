@@ -5,11 +5,15 @@ import type { Currency } from '@/src/data/records';
 import { useLanguage } from '@/src/stores/language';
 import type { ColorName } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/tokens';
-import type { TextVariant } from '@/src/theme/typography';
+import { getFontScaleLimit, MAX_SCALED_FONT_SIZE, type TextVariant } from '@/src/theme/typography';
 
 import { useMoneyFormatter } from '../hooks/useMoneyFormatter';
+import { getFittingFontSize } from '../lib/figureWidth';
 import { getCurrencyUnit } from '../lib/recordNames';
 import { AppText } from './AppText';
+
+/** A row's width beside its icon on the narrowest phone. Text scaling stops there, or a figure would wrap. */
+const MAX_SCALED_FIGURE_WIDTH = 190;
 
 interface MoneyProps {
   /** Minor units. */
@@ -37,10 +41,17 @@ export function Money({
 }: MoneyProps): ReactNode {
   const language = useLanguage();
   const { formatFigure } = useMoneyFormatter();
+  const figure = formatFigure(amount, currency, { showPlusSign });
+  const maxFontSize = getFittingFontSize(figure, MAX_SCALED_FIGURE_WIDTH, MAX_SCALED_FONT_SIZE);
   return (
     <View style={styles.row}>
-      <AppText variant={variant} color={color} style={styles.figure}>
-        {formatFigure(amount, currency, { showPlusSign })}
+      <AppText
+        variant={variant}
+        color={color}
+        maxFontSizeMultiplier={getFontScaleLimit(variant, maxFontSize)}
+        style={styles.figure}
+      >
+        {figure}
       </AppText>
       {showUnit && (
         <AppText variant="caption" color={color === 'text' ? 'secondaryText' : color}>

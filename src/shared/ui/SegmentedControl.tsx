@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { defineStyles } from '@/src/theme/defineStyles';
-import { radii, sizes, spacing } from '@/src/theme/tokens';
+import { GRID_FONT_SCALE_LIMIT, radii, sizes, spacing } from '@/src/theme/tokens';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -43,7 +43,12 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <AppText variant="label" color={isSelected ? 'text' : 'secondaryText'} align="center">
+              <AppText
+                variant="label"
+                color={isSelected ? 'text' : 'secondaryText'}
+                align="center"
+                maxFontSizeMultiplier={GRID_FONT_SCALE_LIMIT}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Currency } from '@/src/data/records';
 import { useLanguage } from '@/src/stores/language';
@@ -10,6 +10,9 @@ import { formatPercentage } from '../lib/digits';
 import { AppText } from './AppText';
 import { Money } from './Money';
 import { Touchable } from './Touchable';
+
+/** Below this width, which grows with the system text size, the amount moves to its own line. */
+const MIN_NAME_WIDTH = 110;
 
 interface ShareRowProps {
   name: string;
@@ -26,13 +29,14 @@ interface ShareRowProps {
 export function ShareRow({ name, leading, amount, total, currency, hexColor, onPress }: ShareRowProps): ReactNode {
   const styles = useStyles();
   const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const ratio = amount / total;
   return (
     <Touchable style={styles.row} onPress={() => onPress()}>
       {leading}
       <View style={styles.body}>
         <View style={styles.figures}>
-          <View style={styles.names}>
+          <View style={[styles.names, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
             <AppText variant="bodyBold" numberOfLines={1} style={styles.name}>
               {name}
             </AppText>
@@ -54,7 +58,7 @@ const useStyles = defineStyles((colors) => ({
   row: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
   body: { flex: 1, gap: spacing.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.sm },
-  names: { flexGrow: 1, flexBasis: 110, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  names: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flexShrink: 1 },
   track: { borderRadius: radii.pill, backgroundColor: colors.primaryTint },
   bar: { height: 6, minWidth: 6, borderRadius: radii.pill },

@@ -7,7 +7,7 @@ import { SettingsRow } from '@/src/features/settings/components/SettingsRow';
 import { useSettings } from '@/src/providers/BooksContext';
 import { MessageState } from '@/src/shared/feedback/MessageState';
 import { Notice } from '@/src/shared/feedback/Notice';
-import { Columns } from '@/src/shared/layout/Columns';
+import { FooterButtons } from '@/src/shared/layout/FooterButtons';
 import { ScreenFooter } from '@/src/shared/layout/ScreenFooter';
 import { ScrollContent } from '@/src/shared/layout/ScrollContent';
 import { AppText } from '@/src/shared/ui/AppText';
@@ -56,15 +56,11 @@ export function BackupOverview({ counts, onStartTask }: BackupOverviewProps): Re
         </RowGroup>
       </ScrollContent>
       <ScreenFooter>
-        <Columns minWidth={150}>
+        <FooterButtons
+          secondaryButton={<Button variant="secondary" label={t('backup.save')} onPress={() => onStartTask('save')} />}
+        >
           <Button icon="share-variant-outline" label={t('backup.share')} onPress={() => onStartTask('share')} />
-          <Button
-            variant="secondary"
-            icon="tray-arrow-down"
-            label={t('backup.save')}
-            onPress={() => onStartTask('save')}
-          />
-        </Columns>
+        </FooterButtons>
       </ScreenFooter>
     </>
   );

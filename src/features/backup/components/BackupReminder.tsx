@@ -8,7 +8,7 @@ import { useSettings } from '@/src/providers/BooksContext';
 import { useServices } from '@/src/providers/ServicesContext';
 import { useToday } from '@/src/providers/TodayProvider';
 import { useWriteAction } from '@/src/shared/hooks/useWriteAction';
-import { Columns } from '@/src/shared/layout/Columns';
+import { FooterButtons } from '@/src/shared/layout/FooterButtons';
 import { AppText } from '@/src/shared/ui/AppText';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
@@ -46,10 +46,11 @@ export function BackupReminder(): ReactNode {
           </AppText>
         </View>
       </View>
-      <Columns minWidth={110}>
+      <FooterButtons
+        secondaryButton={<Button variant="secondary" label={t('backup.reminder.dismiss')} onPress={dismissReminder} />}
+      >
         <Button label={t('backup.reminder.action')} onPress={() => router.navigate('/backup')} />
-        <Button variant="secondary" label={t('backup.reminder.dismiss')} onPress={dismissReminder} />
-      </Columns>
+      </FooterButtons>
     </Card>
   );
 }

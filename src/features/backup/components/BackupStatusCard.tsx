@@ -7,8 +7,8 @@ import { useSettings } from '@/src/providers/BooksContext';
 import { useDateLabelContext } from '@/src/shared/hooks/useDateContext';
 import { formatDecimal } from '@/src/shared/lib/digits';
 import { AppText } from '@/src/shared/ui/AppText';
+import { BrandCard } from '@/src/shared/ui/BrandCard';
 import { Icon } from '@/src/shared/ui/Icon';
-import { StarPattern } from '@/src/shared/ui/StarPattern';
 import { defineStyles } from '@/src/theme/defineStyles';
 import { radii, spacing } from '@/src/theme/tokens';
 
@@ -23,8 +23,7 @@ export function BackupStatusCard({ counts }: { counts: RecordCounts }): ReactNod
   const isCurrent = settings.lastBackupAt !== null && settings.backupOutdatedAt === null;
 
   return (
-    <View style={styles.card}>
-      <StarPattern size={240} style={styles.pattern} />
+    <BrandCard style={styles.card}>
       <View style={[styles.badge, isCurrent && styles.currentBadge]}>
         <Icon
           name={isCurrent ? 'shield-check-outline' : 'shield-alert-outline'}
@@ -50,19 +49,12 @@ export function BackupStatusCard({ counts }: { counts: RecordCounts }): ReactNod
           </View>
         ))}
       </View>
-    </View>
+    </BrandCard>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  card: {
-    gap: spacing.md,
-    padding: spacing.xl,
-    borderRadius: radii.sheet,
-    overflow: 'hidden',
-    backgroundColor: colors.brandSurface,
-  },
-  pattern: { top: -60, end: -60 },
+  card: { gap: spacing.md },
   badge: {
     alignSelf: 'flex-start',
     padding: spacing.md,

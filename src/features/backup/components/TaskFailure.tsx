@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessageState } from '@/src/shared/feedback/MessageState';
-import { Columns } from '@/src/shared/layout/Columns';
+import { FooterButtons } from '@/src/shared/layout/FooterButtons';
 import { ScreenFooter } from '@/src/shared/layout/ScreenFooter';
 import { ScrollContent } from '@/src/shared/layout/ScrollContent';
 import { Button } from '@/src/shared/ui/Button';
@@ -30,6 +30,7 @@ interface TaskFailureProps {
 export function TaskFailure({ cause, onRetry, onClose }: TaskFailureProps): ReactNode {
   const { t } = useTranslation();
   const { icon, retryKey } = APPEARANCES[cause];
+  const closeButton = <Button variant="secondary" label={t('common.close')} onPress={onClose} />;
   return (
     <>
       <ScrollContent>
@@ -41,10 +42,13 @@ export function TaskFailure({ cause, onRetry, onClose }: TaskFailureProps): Reac
         />
       </ScrollContent>
       <ScreenFooter>
-        <Columns>
-          {retryKey && <Button label={t(retryKey)} onPress={onRetry} />}
-          <Button variant="secondary" label={t('common.close')} onPress={onClose} />
-        </Columns>
+        {retryKey ? (
+          <FooterButtons secondaryButton={closeButton}>
+            <Button label={t(retryKey)} onPress={onRetry} />
+          </FooterButtons>
+        ) : (
+          closeButton
+        )}
       </ScreenFooter>
     </>
   );

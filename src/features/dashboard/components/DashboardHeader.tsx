@@ -14,20 +14,20 @@ import { RoundButton } from '@/src/shared/ui/RoundButton';
 import { useLanguage } from '@/src/stores/language';
 import { contentColumn, GRID_FONT_SCALE_LIMIT, spacing } from '@/src/theme/tokens';
 
-/** On a narrower screen the name and the date need the logo's space. */
-const MIN_WIDTH_WITH_LOGO = 360;
+/** On a narrower screen the name and the date need the logo's space. The limit grows with the text size. */
+const MIN_WIDTH_WITH_LOGO = 375;
 
 export function DashboardHeader(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { reportHeaderName, amountsHidden } = useSettings();
   const runWrite = useWriteAction();
 
   return (
     <View style={styles.header}>
-      {width >= MIN_WIDTH_WITH_LOGO && <AppLogo size={44} />}
+      {width >= MIN_WIDTH_WITH_LOGO * fontScale && <AppLogo size={44} />}
       <View style={styles.titles}>
         <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={GRID_FONT_SCALE_LIMIT}>
           {reportHeaderName || t('common.appName')}

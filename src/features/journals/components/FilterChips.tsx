@@ -60,7 +60,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
         isSelected={filter.range !== null}
         onPress={() => setOpenSheet('range')}
       />
-      <View style={styles.nameChip}>
+      <View style={categoryName !== undefined && styles.nameChip}>
         <Chip
           label={categoryName ?? t('journals.filters.category')}
           trailingIcon={trailingIcon}
@@ -69,7 +69,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
         />
       </View>
       {vendors.length > 0 && (
-        <View style={styles.nameChip}>
+        <View style={vendorName !== undefined && styles.nameChip}>
           <Chip
             label={vendorName ?? t('vendors.label')}
             trailingIcon={trailingIcon}

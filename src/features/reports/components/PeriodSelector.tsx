@@ -22,7 +22,7 @@ interface PeriodSelectorProps {
 /** The period, which opens the range picker. A whole month or year also steps back and forward. */
 export function PeriodSelector({ range, onSelect }: PeriodSelectorProps): ReactNode {
   const dateContext = useDateLabelContext();
-  const { t, today, language } = dateContext;
+  const { t, language } = dateContext;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const steps = getPeriodSteps(range, getCalendar(language));
 
@@ -49,7 +49,7 @@ export function PeriodSelector({ range, onSelect }: PeriodSelectorProps): ReactN
         <RoundButton
           icon="chevron-right"
           label={t(steps.unit === 'month' ? 'dates.nextMonth' : 'dates.nextYear')}
-          isDisabled={steps.next.start > today}
+
           onPress={() => onSelect(steps.next)}
         />
       )}

@@ -14,6 +14,7 @@ import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import { ScrollContent } from '@/src/shared/layout/ScrollContent';
 import { ArchivedToggle } from '@/src/shared/ui/ArchivedToggle';
 import { Button } from '@/src/shared/ui/Button';
+import { ListCell } from '@/src/shared/ui/ListCell';
 import { contentColumn, spacing } from '@/src/theme/tokens';
 
 import { useVendors } from '../hooks/useVendors';
@@ -103,6 +104,7 @@ function VendorRows({ vendors }: { vendors: Vendor[] }): ReactNode {
   return (
     <FlashList
       data={vendors}
+      CellRendererComponent={ListCell}
       keyExtractor={(vendor) => vendor.id}
       renderItem={({ item: vendor, index }) => (
         <View style={styles.column}>

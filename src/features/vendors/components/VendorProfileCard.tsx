@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { VendorProfile } from '@/src/data/repositories/vendorTotals';
 import { useMoneyFormatter } from '@/src/shared/hooks/useMoneyFormatter';
@@ -20,6 +20,9 @@ import { useVendorProfileActions } from '../hooks/useVendorProfileActions';
 import { formatPhoneNumber } from '../lib/phoneNumberFormat';
 import { VendorAvatar } from './VendorAvatar';
 
+/** Below this width, which grows with the system text size, the name moves under the photo. */
+const MIN_NAME_WIDTH = 140;
+
 interface VendorProfileCardProps extends VendorProfile {
   /** The currency whose total is the dominant figure, and in which a new expense starts. */
   currencyCode: string;
@@ -29,6 +32,7 @@ export function VendorProfileCard({ vendor, totals, currencyCode }: VendorProfil
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const { formatFigure } = useMoneyFormatter();
   const { openForm, openChat, toggleArchived } = useVendorProfileActions(vendor);
   const hasNumber = vendor.whatsapp !== '';
@@ -39,7 +43,7 @@ export function VendorProfileCard({ vendor, totals, currencyCode }: VendorProfil
         <View style={styles.avatarFrame}>
           <VendorAvatar vendor={vendor} size={64} />
         </View>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <AppText role="heading" variant="heading" color="onBrand">
             {isolateText(vendor.name, language)}
           </AppText>
@@ -90,7 +94,7 @@ export function VendorProfileCard({ vendor, totals, currencyCode }: VendorProfil
 
 const useStyles = defineStyles((colors) => ({
   card: { gap: spacing.lg },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   avatarFrame: { padding: 2, borderRadius: radii.pill, backgroundColor: colors.surface },
-  titles: { flex: 1 },
+  titles: { flexGrow: 1, maxWidth: '100%' },
 }));
