@@ -43,18 +43,18 @@ export function Money({
   const { formatFigure } = useMoneyFormatter();
   const figure = formatFigure(amount, currency, { showPlusSign });
   const maxFontSize = getFittingFontSize(figure, MAX_SCALED_FIGURE_WIDTH, MAX_SCALED_FONT_SIZE);
+  const fontScaleLimit = getFontScaleLimit(variant, maxFontSize);
   return (
     <View style={styles.row}>
-      <AppText
-        variant={variant}
-        color={color}
-        maxFontSizeMultiplier={getFontScaleLimit(variant, maxFontSize)}
-        style={styles.figure}
-      >
+      <AppText variant={variant} color={color} maxFontSizeMultiplier={fontScaleLimit} style={styles.figure}>
         {figure}
       </AppText>
       {showUnit && (
-        <AppText variant="caption" color={color === 'text' ? 'secondaryText' : color}>
+        <AppText
+          variant="caption"
+          color={color === 'text' ? 'secondaryText' : color}
+          maxFontSizeMultiplier={fontScaleLimit}
+        >
           {getCurrencyUnit(currency, language)}
         </AppText>
       )}

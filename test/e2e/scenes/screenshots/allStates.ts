@@ -9,12 +9,12 @@ import { saveSettledScreenshot } from '../support/screenshot';
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 
-/** Each variant differs from the previous one in one setting, and the last is the one that a scene runs in. */
+/** A scene runs in the first variant. Each of the others differs from the previous one in one setting. */
 const VARIANTS = [
-  { colorScheme: 'dark', viewport: LARGE_PHONE },
-  { colorScheme: 'dark', viewport: SMALL_PHONE },
-  { colorScheme: 'light', viewport: SMALL_PHONE },
   { colorScheme: 'light', viewport: LARGE_PHONE },
+  { colorScheme: 'light', viewport: SMALL_PHONE },
+  { colorScheme: 'dark', viewport: SMALL_PHONE },
+  { colorScheme: 'dark', viewport: LARGE_PHONE },
 ] as const;
 
 for (const language of LANGUAGES) {
@@ -30,6 +30,7 @@ for (const language of LANGUAGES) {
             const outputDirectory = `screenshots/${language}-${colorScheme}-${viewport.width}`;
             await saveSettledScreenshot(page, `${outputDirectory}/${scene.name}.${stateName}.png`);
           }
+          await page.emulateMedia({ colorScheme: 'light' });
         }),
       );
     }
