@@ -3,7 +3,7 @@
 import { cleanupAsync, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../fakes/services';
-import { fillField, flushUpdates, launchApp, mountApp } from '../support/app';
+import { fillField, flushUpdates, launchApp, mountApp, pressControl } from '../support/app';
 import { attachReceipt } from '../support/expenses';
 import { createLockedBooks, emitLifecycleStates, enterPasscode, isLockScreenShown, PASSCODE } from '../support/lock';
 
@@ -72,4 +72,13 @@ test('a photo that arrives after the recovery does not delete the files of the r
   await createActivity();
   await deliverPhoto();
   expect(await services.files.photos.listFileNames()).toContain(recoveredPath);
+});
+
+test('an open confirmation does not reappear in the new activity', async () => {
+  await pressControl('Close');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  await destroyActivity();
+  await createActivity();
+  await enterPasscode(PASSCODE);
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
 });

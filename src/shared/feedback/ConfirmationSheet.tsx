@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,6 +16,8 @@ export function ConfirmationSheet(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { request, resolve } = useConfirmationStore();
+  // The store outlives the React tree. A pending request would reappear in the next tree, without its screen.
+  useEffect(() => () => answerConfirmation('cancel'), []);
   if (!request) return null;
 
   const { icon, title, message, details, confirmLabel, alternativeLabel, cancelLabel, isDestructive } = request;
