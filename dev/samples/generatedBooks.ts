@@ -1,5 +1,5 @@
 import { ACCOUNT_TYPES } from '@/src/data/fields';
-import { CATEGORY_ICONS, CURRENCY_PRESETS } from '@/src/data/presets';
+import { CATEGORY_ICON_NAMES, CURRENCY_PRESETS } from '@/src/data/presets';
 import type { Entry } from '@/src/data/records';
 import type { BooksRecords } from '@/src/data/repositories/snapshot';
 import { addDays, type IsoDate } from '@/src/shared/lib/isoDate';
@@ -70,7 +70,7 @@ export function generateBooks({ rowCount, photoCount, seed, lastDate }: Generati
     id: generateId(),
     name: `Category ${index + 1}`,
     color: getItemAt(Object.values(CATEGORY_COLORS), index),
-    icon: getItemAt(CATEGORY_ICONS, index),
+    icon: getItemAt(CATEGORY_ICON_NAMES, index),
     presetKey: null,
     archived: false,
   }));

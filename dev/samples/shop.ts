@@ -6,7 +6,7 @@ import { addMonths, getCalendar, getCalendarDate, getCalendarMonth, getMonthRang
 import { addDays, type IsoDate } from '@/src/shared/lib/isoDate';
 
 import { createSeededRandom } from './random';
-import type { SampleContext } from './sampleContext';
+import { SAMPLE_SEED, type SampleContext } from './sampleContext';
 import { writeReceiptPhoto } from './shopPhotos';
 import { createShopRecords, type ShopRecords } from './shopRecords';
 import { SHOP_TEXT, type ShopText } from './shopText';
@@ -24,9 +24,9 @@ interface ShopDay extends SampleContext, ShopRecords {
 }
 
 async function writeEntries({ database, accounts, date, day, text, pickAmount }: ShopDay): Promise<void> {
-  const withdraw = (accountId: string, amount: number, note: string): Promise<string> =>
+  const addWithdrawal = (accountId: string, amount: number, note: string): Promise<string> =>
     createEntry(database, { accountId, kind: 'withdrawal', amount, date, note });
-  const transferToBank = (sourceAccountId: string, sourceAmount: number, destinationAmount: number): Promise<string> =>
+  const addBankTransfer = (sourceAccountId: string, sourceAmount: number, destinationAmount: number): Promise<string> =>
     createTransfer(database, {
       sourceAccountId,
       destinationAccountId: accounts.bank,
@@ -38,16 +38,16 @@ async function writeEntries({ database, accounts, date, day, text, pickAmount }:
 
   const amount = pickAmount(4_000_00, 7_000_00);
   await createEntry(database, { accountId: accounts.till, kind: 'deposit', amount, date, note: text.sales });
-  if (day % 10 === 7) await withdraw(accounts.till, 5_000_00, text.partnerDraw);
-  if (day % 10 === 7) await transferToBank(accounts.till, 15_000_00, 15_000_00);
-  if (day === 3) await withdraw(accounts.exchanger, 3_000_00, text.remittance);
-  if (day === 12) await transferToBank(accounts.safe, 200_00, 13_240_00);
+  if (day % 10 === 7) await addWithdrawal(accounts.till, 5_000_00, text.partnerDraw);
+  if (day % 10 === 7) await addBankTransfer(accounts.till, 15_000_00, 15_000_00);
+  if (day === 3) await addWithdrawal(accounts.exchanger, 3_000_00, text.remittance);
+  if (day === 12) await addBankTransfer(accounts.safe, 200_00, 13_240_00);
 }
 
 async function writeExpenses(shopDay: ShopDay): Promise<void> {
   const { database, accounts, categories, vendors, date, day, text, pickAmount } = shopDay;
   const { stock, shopRent, wages, freight, meals } = categories;
-  const inDollars = { currencyCode: 'USD', paymentAccountId: accounts.safe };
+  const dollarOverrides = { currencyCode: 'USD', paymentAccountId: accounts.safe };
   const addExpense = (
     description: string,
     categoryId: string,
@@ -65,24 +65,24 @@ async function writeExpenses(shopDay: ShopDay): Promise<void> {
       receipts: [],
       ...overrides,
     });
-  async function buyStock(description: string, amount: number, vendor: 'flour' | 'oil'): Promise<void> {
+  async function addStockExpense(description: string, amount: number, vendor: 'flour' | 'oil'): Promise<void> {
     const bill = { vendorName: text[`${vendor}Vendor`], description, amount, date };
     const hasReceipt = date > addDays(shopDay.today, -RECEIPT_PERIOD_DAYS);
     const receipts = hasReceipt ? [await writeReceiptPhoto(shopDay, bill)] : [];
     await addExpense(description, stock, amount, { vendorId: vendors[vendor], receipts });
   }
 
-  if (day === 2) await addExpense(text.storeroom, shopRent, 230_00, inDollars);
-  if (day === 6) await addExpense(text.customs, freight, 82_50, inDollars);
+  if (day === 2) await addExpense(text.storeroom, shopRent, 230_00, dollarOverrides);
+  if (day === 6) await addExpense(text.customs, freight, 82_50, dollarOverrides);
   if (day === 5) await addExpense(text.wages, wages, 12_000_00);
   if (day === 5)
     await addExpense(text.rent, shopRent, 18_000_00, { vendorId: vendors.landlord, paymentAccountId: accounts.bank });
   if (day % 2 === 0) await addExpense(text.lunch, meals, pickAmount(200_00, 450_00));
   if (day % 5 === 3)
     await addExpense(text.delivery, freight, pickAmount(500_00, 1_400_00), { vendorId: vendors.driver });
-  if (day % 20 === 4) await buyStock(text.oil, pickAmount(9_000_00, 22_000_00), 'oil');
-  if (day === 15) await buyStock(text.rice, pickAmount(12_000_00, 34_000_00), 'oil');
-  if (day % 10 === 8) await buyStock(text.flour, 7_200_00, 'flour');
+  if (day % 20 === 4) await addStockExpense(text.oil, pickAmount(9_000_00, 22_000_00), 'oil');
+  if (day === 15) await addStockExpense(text.rice, pickAmount(12_000_00, 34_000_00), 'oil');
+  if (day % 10 === 8) await addStockExpense(text.flour, 7_200_00, 'flour');
 }
 
 /** Six months of a grocery's books, up to today. */
@@ -92,7 +92,7 @@ export async function writeShopSample(context: SampleContext): Promise<void> {
   const openingDate = getMonthRange(addMonths(getCalendarMonth(today, calendar), -5)).start;
   const records = await createShopRecords(context, openingDate);
   const text = SHOP_TEXT[language];
-  const getRandom = createSeededRandom(1405);
+  const getRandom = createSeededRandom(SAMPLE_SEED);
   const pickAmount = (min: number, max: number): number =>
     min + Math.floor((getRandom() * (max - min)) / 50_00) * 50_00;
 

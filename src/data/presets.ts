@@ -48,9 +48,9 @@ export type CategoryPresetKey = keyof typeof CATEGORY_PRESETS;
 export const CATEGORY_PRESET_KEYS = Object.keys(CATEGORY_PRESETS) as CategoryPresetKey[];
 
 /** Icon names are stored in databases and backups, so a name is never removed from this list. */
-export const CATEGORY_ICONS = [
+export const CATEGORY_ICON_NAMES = [
   ...Object.values(CATEGORY_PRESETS).map((preset) => preset.icon),
   ...(['cart-outline', 'sprout-outline', 'sheep', 'airplane', 'baby-face-outline'] as const),
 ];
 
-export type CategoryIcon = (typeof CATEGORY_ICONS)[number];
+export type CategoryIcon = (typeof CATEGORY_ICON_NAMES)[number];

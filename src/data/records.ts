@@ -18,7 +18,7 @@ import {
   TEXT_LIMITS,
   timestampField,
 } from './fields';
-import { CATEGORY_ICONS, CATEGORY_PRESET_KEYS, CURRENCY_PRESET_KEYS } from './presets';
+import { CATEGORY_ICON_NAMES, CATEGORY_PRESET_KEYS, CURRENCY_PRESET_KEYS } from './presets';
 
 export const currencySchema = z.object({
   code: currencyCodeField,
@@ -64,7 +64,7 @@ export const categorySchema = z.object({
   id: idField,
   name: createRequiredTextField(TEXT_LIMITS.categoryName),
   color: z.string().regex(/^#[0-9a-f]{6}$/i),
-  icon: createChoiceField(CATEGORY_ICONS),
+  icon: createChoiceField(CATEGORY_ICON_NAMES),
   presetKey: createChoiceField(CATEGORY_PRESET_KEYS).nullable(),
   archived: z.boolean(),
 });

@@ -198,7 +198,7 @@ export const settings = sqliteTable(
     biometricEnabled: integer('biometric_enabled', { mode: 'boolean' }).notNull().default(false),
     reportHeaderName: text('report_header_name').notNull().default(''),
     amountsHidden: integer('amounts_hidden', { mode: 'boolean' }).notNull().default(false),
-    /** JSON of the form that opened the camera, in case the system kills the app meanwhile. */
+    /** JSON of the open forms, stored while the system may kill the app. */
     formDraft: text('form_draft'),
     lastBackupAt: text('last_backup_at'),
     /** Time of the oldest change that no backup holds. */

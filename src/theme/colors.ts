@@ -1,6 +1,6 @@
 export type ColorScheme = 'light' | 'dark';
 
-const BRAND_COLORS = {
+const SCHEME_INDEPENDENT_COLORS = {
   accent: '#A6E35A',
   onAccent: '#0B2419',
   onBrand: '#FFFFFF',
@@ -11,7 +11,7 @@ const BRAND_COLORS = {
 };
 
 const LIGHT_COLORS = {
-  ...BRAND_COLORS,
+  ...SCHEME_INDEPENDENT_COLORS,
   background: '#F4F8F1',
   surface: '#FFFFFF',
   /** The selected segment of a segmented control. */
@@ -24,7 +24,6 @@ const LIGHT_COLORS = {
   primaryTint: '#E6F1E6',
   brandSurface: '#0B3324',
   positive: '#0B7349',
-  positiveTint: '#E1F4E8',
   negative: '#BE2626',
   onNegative: '#FFFFFF',
   negativeTint: '#FDEAEA',
@@ -37,7 +36,7 @@ export type ColorName = keyof typeof LIGHT_COLORS;
 export type Colors = Record<ColorName, string>;
 
 const DARK_COLORS: Colors = {
-  ...BRAND_COLORS,
+  ...SCHEME_INDEPENDENT_COLORS,
   background: '#0E1512',
   surface: '#17201C',
   raisedSurface: '#364A3F',
@@ -49,7 +48,6 @@ const DARK_COLORS: Colors = {
   primaryTint: '#20312A',
   brandSurface: '#123D2C',
   positive: '#5BDDA0',
-  positiveTint: '#143225',
   negative: '#FF8A85',
   onNegative: '#2B0B0B',
   negativeTint: '#3A1C1D',

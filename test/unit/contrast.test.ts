@@ -25,7 +25,6 @@ const TEXT_COLORS_BY_BACKGROUND: [ColorName, ColorName[]][] = [
   ['accent', ['onAccent']],
   ['negative', ['onNegative']],
   ['brandSurface', ['onBrand', 'onBrandSecondary', 'onBrandNegative', 'accent']],
-  ['positiveTint', ['positive']],
   ['negativeTint', ['negative']],
   ['warningTint', ['warning']],
 ];

@@ -11,7 +11,7 @@ import { useFieldStyles } from './fieldStyles';
 
 interface TextFieldProps extends Pick<
   TextInputProps,
-  'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'keyboardType' | 'readOnly' | 'style' | 'onFocus'
+  'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'keyboardType' | 'readOnly' | 'style'
 > {
   label: string;
   icon: IconName;
@@ -25,7 +25,6 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   icon,
   maxLength,
-  onFocus,
   ...inputProps
 }: TextFieldProps & FieldBinding<Values, Output>): ReactNode {
   const styles = useFieldStyles();
@@ -62,10 +61,7 @@ export function TextField<Values extends FieldValues, Output>({
             enterKeyHint={inputProps.keyboardType === 'phone-pad' ? undefined : 'done'}
             value={value}
             onChangeText={onChange}
-            onFocus={(event) => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
+            onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
           />
         </View>

@@ -14,7 +14,7 @@ export interface FormActions {
 }
 
 /** The writes of one form. However often Save is tapped, the form writes once. */
-export function useFormActions(closeForm: () => void = router.back): FormActions {
+export function useFormActions(): FormActions {
   const navigation = useNavigation();
   const runWrite = useWriteAction();
   const [isWriting, setIsWriting] = useState(false);
@@ -40,7 +40,7 @@ export function useFormActions(closeForm: () => void = router.back): FormActions
     async writeAndClose(write, successMessage) {
       const hasSucceeded = await runFormWrite(write, successMessage, 'closing');
       // The user may have left during a slow write, and closing again would close another screen.
-      if (hasSucceeded && navigation.isFocused()) closeForm();
+      if (hasSucceeded && navigation.isFocused()) router.back();
     },
     writeAndStay: (write, successMessage) => runFormWrite(write, successMessage, 'editing'),
     isClosing: () => phase.current === 'closing',

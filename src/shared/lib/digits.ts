@@ -3,7 +3,7 @@ import type { Language } from './language';
 const DARI_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
 
 export const DECIMAL_SEPARATORS: Record<Language, string> = { fa: '٫', en: '.' };
-export const GROUP_SEPARATORS: Record<Language, string> = { fa: '٬', en: ',' };
+const GROUP_SEPARATORS: Record<Language, string> = { fa: '٬', en: ',' };
 
 /** Converts Arabic-Indic (U+0660–0669) and Dari (U+06F0–06F9) digits to ASCII. */
 export function convertToAsciiDigits(text: string): string {

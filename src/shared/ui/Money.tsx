@@ -26,7 +26,7 @@ interface MoneyProps {
 }
 
 /** Red is for a negative balance. Money out is not red. */
-export function getBalanceColor(balance: number, defaultColor: ColorName = 'text'): ColorName {
+export function getBalanceTextColor(balance: number, defaultColor: ColorName = 'text'): ColorName {
   return balance < 0 ? 'negative' : defaultColor;
 }
 

@@ -11,7 +11,7 @@ import { Button } from '@/src/shared/ui/Button';
 import { DayGroupedList } from '@/src/shared/ui/DayGroupedList';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListRow } from '@/src/shared/ui/ListRow';
-import { getBalanceColor, Money } from '@/src/shared/ui/Money';
+import { getBalanceTextColor, Money } from '@/src/shared/ui/Money';
 import { RowGroup } from '@/src/shared/ui/RowGroup';
 import { useLanguage } from '@/src/stores/language';
 import { spacing } from '@/src/theme/tokens';
@@ -69,7 +69,12 @@ function OpeningBalanceRow({ account }: { account: AccountWithBalance }): ReactN
         subtitle={formatDate(openingDate, language)}
         leading={<IconTile icon="flag-outline" />}
         trailing={
-          <Money amount={openingBalance} currency={currency} color={getBalanceColor(openingBalance)} showUnit={false} />
+          <Money
+            amount={openingBalance}
+            currency={currency}
+            color={getBalanceTextColor(openingBalance)}
+            showUnit={false}
+          />
         }
         onPress={() => router.navigate({ pathname: '/account/form', params: { accountId } })}
       />

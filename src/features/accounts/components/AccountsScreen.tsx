@@ -72,11 +72,7 @@ function AccountSection({ title, accounts }: { title: string; accounts: AccountW
       <SectionHeader title={title} />
       <RowGroup>
         {accounts.map((account) => (
-          <AccountRow
-            key={account.id}
-            account={account}
-            onPress={() => router.navigate({ pathname: '/account/[accountId]', params: { accountId: account.id } })}
-          />
+          <AccountRow key={account.id} account={account} />
         ))}
       </RowGroup>
     </>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Currency, Entry } from '@/src/data/records';
 import { getSignedAmount } from '@/src/data/repositories/entries';
-import { getBalanceColor, Money } from '@/src/shared/ui/Money';
+import { getBalanceTextColor, Money } from '@/src/shared/ui/Money';
 
 interface EntryAmountsProps {
   entry: Pick<Entry, 'kind' | 'amount'>;
@@ -25,7 +25,7 @@ export function EntryAmounts({ entry, balance, currency }: EntryAmountsProps): R
         amount={balance}
         currency={currency}
         variant="caption"
-        color={getBalanceColor(balance, 'secondaryText')}
+        color={getBalanceTextColor(balance, 'secondaryText')}
         showUnit={false}
       />
     </>

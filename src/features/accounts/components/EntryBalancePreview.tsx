@@ -8,7 +8,7 @@ import { getSignedAmount } from '@/src/data/repositories/entries';
 import { findTypedAmount } from '@/src/shared/forms/amountTextField';
 import { sumAmounts } from '@/src/shared/lib/money';
 import { AppText } from '@/src/shared/ui/AppText';
-import { getBalanceColor, Money } from '@/src/shared/ui/Money';
+import { getBalanceTextColor, Money } from '@/src/shared/ui/Money';
 import { spacing } from '@/src/theme/tokens';
 
 import type { EntryFormState } from '../hooks/useEntryForm';
@@ -38,7 +38,7 @@ export function EntryBalancePreview({ control, account, balanceWithoutEntry }: E
           amount={resultingBalance}
           currency={account.currency}
           variant="label"
-          color={getBalanceColor(resultingBalance)}
+          color={getBalanceTextColor(resultingBalance)}
           showUnit={false}
         />
       </View>

@@ -3,7 +3,7 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CATEGORY_ICONS } from '@/src/data/presets';
+import { CATEGORY_ICON_NAMES } from '@/src/data/presets';
 import { SectionHeader } from '@/src/shared/layout/SectionHeader';
 import { Card } from '@/src/shared/ui/Card';
 import { Icon } from '@/src/shared/ui/Icon';
@@ -55,7 +55,7 @@ export function CategoryIconField({ control }: FieldProps): ReactNode {
   const color = useWatch({ control, name: 'color' });
   return (
     <ChoiceGrid title={t('categories.icon')}>
-      {CATEGORY_ICONS.map((icon) => {
+      {CATEGORY_ICON_NAMES.map((icon) => {
         const isSelected = icon === value;
         return (
           <Choice

@@ -27,11 +27,7 @@ export function AccountsSection({ accounts }: { accounts: AccountWithBalance[] }
       />
       <RowGroup>
         {accounts.map((account) => (
-          <AccountRow
-            key={account.id}
-            account={account}
-            onPress={() => router.navigate({ pathname: '/account/[accountId]', params: { accountId: account.id } })}
-          />
+          <AccountRow key={account.id} account={account} />
         ))}
       </RowGroup>
     </>

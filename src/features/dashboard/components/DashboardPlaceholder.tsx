@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PlaceholderBlock } from '@/src/shared/feedback/ListPlaceholder';
 import { radii, sizes, spacing } from '@/src/theme/tokens';
 
-import { SHORTCUTS } from './ShortcutRow';
+import { SHORTCUT_LINKS } from './ShortcutRow';
 
 export function DashboardPlaceholder(): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function DashboardPlaceholder(): ReactNode {
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.placeholder}>
       <PlaceholderBlock height={200} borderRadius={radii.sheet} />
       <View style={styles.shortcuts}>
-        {SHORTCUTS.map(({ href }) => (
+        {SHORTCUT_LINKS.map(({ href }) => (
           <View key={href} style={styles.shortcut}>
             <PlaceholderBlock width={sizes.control} height={sizes.control} borderRadius={radii.button} />
             <PlaceholderBlock width={sizes.control} height={10} />

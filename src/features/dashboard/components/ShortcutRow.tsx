@@ -9,7 +9,7 @@ import { Touchable } from '@/src/shared/ui/Touchable';
 import { defineStyles } from '@/src/theme/defineStyles';
 import { GRID_FONT_SCALE_LIMIT, radii, sizes, spacing } from '@/src/theme/tokens';
 
-export const SHORTCUTS = [
+export const SHORTCUT_LINKS = [
   { href: '/transfer/form', titleKey: 'transfers.title', icon: 'swap-horizontal' },
   { href: '/reports', titleKey: 'reports.title', icon: 'chart-box-outline' },
   { href: '/vendors', titleKey: 'vendors.title', icon: 'account-multiple-outline' },
@@ -21,7 +21,7 @@ export function ShortcutRow(): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {SHORTCUTS.map(({ href, titleKey, icon }) => (
+      {SHORTCUT_LINKS.map(({ href, titleKey, icon }) => (
         <Touchable key={href} style={styles.shortcut} onPress={() => router.navigate(href)}>
           <View style={styles.tile}>
             <Icon name={icon} size={24} color="primary" />

@@ -7,12 +7,12 @@ import { useBackButton } from '@/src/shared/hooks/useBackButton';
 import { AppText } from '@/src/shared/ui/AppText';
 import { Button } from '@/src/shared/ui/Button';
 import { Touchable } from '@/src/shared/ui/Touchable';
+import { dispatchLockEvent } from '@/src/stores/lockEvents';
 import { sizes, spacing } from '@/src/theme/tokens';
 
 import { useBiometricUnlock } from '../hooks/useBiometricUnlock';
 import { useLockSettings } from '../hooks/useLockSettings';
 import { usePasscodeCheck } from '../hooks/usePasscodeCheck';
-import { dispatchLockEvent } from '../lockEvents';
 import { LockLayout } from './LockLayout';
 import { LockMessage } from './LockMessage';
 import { NewPasscodeStep } from './NewPasscodeStep';

@@ -4,9 +4,8 @@ import { Keyboard } from 'react-native';
 import { useSettings } from '@/src/providers/BooksContext';
 import { useServices } from '@/src/providers/ServicesContext';
 import { getLockStatus, type LockStatus, resetLockState, useLockStatus } from '@/src/stores/lock';
+import { dispatchLockEvent } from '@/src/stores/lockEvents';
 import { clearSystemUiRequests, subscribeToSystemUiRequests } from '@/src/stores/systemUi';
-
-import { dispatchLockEvent } from '../lockEvents';
 
 /** Drives the lock's state machine from the setting and the app lifecycle, and returns the status to render. */
 export function useAppLock(): LockStatus {

@@ -9,10 +9,10 @@ import { NotFoundScreen } from '@/src/features/shell/components/NotFoundScreen';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import { RoundButton } from '@/src/shared/ui/RoundButton';
+import { clearPhotoViewerRequest, type PhotoViewerRequest, usePhotoViewerRequest } from '@/src/stores/photoViewer';
 import { spacing } from '@/src/theme/tokens';
 import { ColorSchemeContext } from '@/src/theme/useColors';
 
-import { clearPhotoViewerRequest, type PhotoViewerRequest, usePhotoViewerRequest } from '../photoViewer';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { ZoomablePhoto } from './ZoomablePhoto';
 

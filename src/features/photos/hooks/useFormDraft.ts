@@ -14,8 +14,7 @@ import { useDatabase } from '@/src/providers/DatabaseProvider';
 import { useServices } from '@/src/providers/ServicesContext';
 import type { AppLifecycle } from '@/src/services/appLifecycle';
 import type { FormActions } from '@/src/shared/forms/useFormActions';
-
-import { clearRecoveredDraft, getRecoveredDraft } from '../recoveredDrafts';
+import { clearRecoveredDraft, getRecoveredDraft } from '@/src/stores/recoveredDrafts';
 
 /** One reader for each open form. A form with nothing to lose returns no draft. */
 const draftReaders = new Set<() => FormDrafts>();

@@ -8,8 +8,8 @@ import { removeOrphanPhotos } from '@/src/data/repositories/photos';
 import { useDatabase } from '@/src/providers/DatabaseProvider';
 import { useServices } from '@/src/providers/ServicesContext';
 import type { FileStore } from '@/src/services/fileStore';
+import { setRecoveredDrafts } from '@/src/stores/recoveredDrafts';
 
-import { setRecoveredDrafts } from '../recoveredDrafts';
 import { isAnyDraftFormOpen } from './useFormDraft';
 
 const useOrphanRemovalStore = create(() => ({ hasStarted: false }));

@@ -8,7 +8,7 @@ import type { Report } from '@/src/data/repositories/report';
 import type { Movement } from '@/src/data/repositories/statement';
 import { AccountTile } from '@/src/features/accounts/components/AccountTile';
 import { ListRow } from '@/src/shared/ui/ListRow';
-import { getBalanceColor, Money } from '@/src/shared/ui/Money';
+import { getBalanceTextColor, Money } from '@/src/shared/ui/Money';
 import { RowGroup } from '@/src/shared/ui/RowGroup';
 import { spacing } from '@/src/theme/tokens';
 
@@ -42,7 +42,7 @@ function MovementFigures({ movement, currency }: { movement: Movement; currency:
   const figureProps = { currency, showUnit: false };
   return (
     <>
-      <Money {...figureProps} amount={closingBalance} color={getBalanceColor(closingBalance)} />
+      <Money {...figureProps} amount={closingBalance} color={getBalanceTextColor(closingBalance)} />
       <View style={styles.changes}>
         {deposits > 0 && <Money {...figureProps} amount={deposits} variant="caption" color="positive" showPlusSign />}
         {withdrawals > 0 && <Money {...figureProps} amount={-withdrawals} variant="caption" color="secondaryText" />}

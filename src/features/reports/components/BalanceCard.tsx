@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Currency } from '@/src/data/records';
 import { Card } from '@/src/shared/ui/Card';
 import { Divider } from '@/src/shared/ui/Divider';
-import { getBalanceColor, Money } from '@/src/shared/ui/Money';
+import { getBalanceTextColor, Money } from '@/src/shared/ui/Money';
 import { spacing } from '@/src/theme/tokens';
 
 import type { BalanceLines } from '../lib/cashFlowLines';
@@ -23,7 +23,12 @@ export function BalanceCard({ heading, opening, changes, closing, footnotes, cur
       {heading}
       {heading ? <Divider /> : null}
       <AmountRow label={opening.label}>
-        <Money amount={opening.amount} currency={currency} color={getBalanceColor(opening.amount)} showUnit={false} />
+        <Money
+          amount={opening.amount}
+          currency={currency}
+          color={getBalanceTextColor(opening.amount)}
+          showUnit={false}
+        />
       </AmountRow>
       {changes.map(({ label, amount }) => (
         <AmountRow key={label} label={label}>
@@ -43,7 +48,7 @@ export function BalanceCard({ heading, opening, changes, closing, footnotes, cur
             amount={amount}
             currency={currency}
             variant="label"
-            color={getBalanceColor(amount, 'secondaryText')}
+            color={getBalanceTextColor(amount, 'secondaryText')}
             showUnit={false}
           />
         </AmountRow>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Currency } from '@/src/data/records';
-import { getBalanceColor, Money } from '@/src/shared/ui/Money';
+import { getBalanceTextColor, Money } from '@/src/shared/ui/Money';
 import { defineStyles } from '@/src/theme/defineStyles';
 
 import type { AmountLine } from '../lib/cashFlowLines';
@@ -15,7 +15,7 @@ export function TotalRow({ label, amount, currency }: AmountLine & { currency: C
     <>
       <View style={styles.doubleRule} />
       <AmountRow label={label} variant="bodyBold">
-        <Money amount={amount} currency={currency} variant="heading" color={getBalanceColor(amount)} />
+        <Money amount={amount} currency={currency} variant="heading" color={getBalanceTextColor(amount)} />
       </AmountRow>
     </>
   );

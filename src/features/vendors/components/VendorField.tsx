@@ -3,9 +3,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Vendor } from '@/src/data/records';
-import { getRecoveredDraft } from '@/src/features/photos/recoveredDrafts';
 import { SelectField } from '@/src/shared/forms/SelectField';
 import { useCreationRequest } from '@/src/shared/hooks/useCreationRequest';
+import { getRecoveredDraft } from '@/src/stores/recoveredDrafts';
 
 import { VendorSheet } from './VendorSheet';
 

@@ -1,7 +1,7 @@
 import type { Services } from '@/src/services/services';
-import { updateLockState } from '@/src/stores/lock';
-import type { LockEvent } from '@/src/stores/lockMachine';
-import { isSystemUiOpen } from '@/src/stores/systemUi';
+import { updateLockState } from './lock';
+import type { LockEvent } from './lockMachine';
+import { isSystemUiOpen } from './systemUi';
 
 export function dispatchLockEvent(event: LockEvent, { clock, lifecycle }: Services): void {
   updateLockState(event, {
