@@ -4,10 +4,19 @@ import type { ReactNode } from 'react';
 import { ExpenseFormScreen } from '@/src/features/expenses/components/ExpenseFormScreen';
 
 export default function ExpenseFormRoute(): ReactNode {
-  const { expenseId, currencyCode, vendorId } = useLocalSearchParams<{
+  const { expenseId, currencyCode, categoryId, vendorId } = useLocalSearchParams<{
     expenseId?: string;
     currencyCode?: string;
+    categoryId?: string;
     vendorId?: string;
   }>();
-  return <ExpenseFormScreen key={expenseId} expenseId={expenseId} currencyCode={currencyCode} vendorId={vendorId} />;
+  return (
+    <ExpenseFormScreen
+      key={expenseId}
+      expenseId={expenseId}
+      currencyCode={currencyCode}
+      categoryId={categoryId}
+      vendorId={vendorId}
+    />
+  );
 }

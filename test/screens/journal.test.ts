@@ -195,3 +195,11 @@ describe('filters', () => {
     );
   });
 });
+
+test('a new expense takes the category of the filter', async () => {
+  const { services, addCategory, addExpense } = await createTestBooks();
+  await addExpense();
+  await launchApp(services, `/journal/AFN?categoryId=${await addCategory('Rent')}`);
+  await pressControl('Add expense');
+  expect(screen.getByRole('radio', { name: 'Rent' })).toBeChecked();
+});

@@ -21,7 +21,7 @@ export interface ExpenseFormOptions {
   expense: ExpenseDetails | null;
   choices: ExpenseChoices;
   /** What a journal or a vendor's screen presets for a new expense. */
-  preset: { currencyCode: string | undefined; vendorId: string | undefined };
+  preset: Record<'currencyCode' | 'categoryId' | 'vendorId', string | undefined>;
 }
 
 export interface ExpenseValuesState {
@@ -42,7 +42,7 @@ function useInitialValues({ expense, choices, preset }: ExpenseFormOptions): Exp
     currencyCode: currency.code,
     amount: '',
     date: today,
-    categoryId: choices.categories[0]?.id ?? '',
+    categoryId: (choices.categories.find(({ id }) => id === preset.categoryId) ?? choices.categories[0])?.id ?? '',
     vendorId: choices.vendors.find(({ id }) => id === preset.vendorId)?.id ?? null,
     description: '',
     paymentAccountId: REMEMBERED_ACCOUNT,

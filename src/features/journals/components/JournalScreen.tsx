@@ -46,7 +46,8 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
   const isJournalEmpty = summary?.expenseCount === 0 && isFilterEmpty(summary.filter);
 
   function addExpense(): void {
-    router.navigate({ pathname: '/expense/form', params: { currencyCode: currency.code } });
+    // The form takes the filter's currency, category and vendor, so that the new expense appears in this list.
+    router.navigate({ pathname: '/expense/form', params: buildFilterParams(filter) });
   }
 
   const header = (

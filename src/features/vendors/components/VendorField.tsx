@@ -23,7 +23,8 @@ export function VendorField({ vendors, vendorId, onChange }: VendorFieldProps): 
 
   useEffect(() => {
     // The system killed the app while the vendor form was open above this field.
-    if (getRecoveredDraft('vendor')) router.navigate({ pathname: '/vendors/form', params: { requestId } });
+    const draft = getRecoveredDraft('vendor');
+    if (draft) router.navigate({ pathname: '/vendors/form', params: { requestId, vendorId: draft.recordId } });
   }, [requestId]);
 
   return (
