@@ -137,3 +137,18 @@ test('stores an amount typed in Dari digits, and keeps it when saved again uncha
   expect(app.getPathname()).toBe(`/account/${accountId}`);
   expect(await getBalance(accountId)).toBe(12_500_00);
 });
+
+test("uses an exchanger's ledger terms in Dari", async () => {
+  const { services, addAccount } = await createTestBooks({ language: 'fa' });
+  await launchApp(services, `/account/${await addAccount({ type: 'sarafi' })}`);
+  await pressControl('رسید');
+  expect(screen.getByRole('radio', { name: 'رسید' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'برد' })).not.toBeChecked();
+});
+
+test('says so when a withdrawal lowers a balance that is already negative', async () => {
+  const { services, addAccount } = await createTestBooks();
+  await launchApp(services, `/entry/form?kind=withdrawal&accountId=${await addAccount({ openingBalance: -1_00 })}`);
+  await fillField('Amount', '50');
+  expect(screen.getByText(/takes Shop till further below zero/)).toBeOnTheScreen();
+});

@@ -39,5 +39,5 @@ test.each<[string, Language, Partial<Row>, EntryDescription]>([
   ],
 ])('describes %s in %s', (_name, language, overrides, expectedDescription) => {
   const context = { t: i18n.getFixedT(language), language };
-  expect(getEntryDescription({ ...withdrawal, ...overrides }, context)).toEqual(expectedDescription);
+  expect(getEntryDescription({ ...withdrawal, ...overrides }, 'cash', context)).toEqual(expectedDescription);
 });

@@ -40,6 +40,8 @@ export const accounts = {
     noEntriesThisMonth: 'No entries this month',
     deposit: 'Deposit',
     withdraw: 'Withdraw',
+    deposit_sarafi: 'Deposit',
+    withdraw_sarafi: 'Withdraw',
     statement: 'Statement',
   },
   archive: {

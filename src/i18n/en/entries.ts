@@ -4,14 +4,15 @@ export const entries = {
   kinds: {
     deposit: 'Deposit',
     withdrawal: 'Withdrawal',
+    // The context is the account type. In Dari, an exchanger's ledger has its own terms.
+    deposit_sarafi: 'Deposit',
+    withdrawal_sarafi: 'Withdrawal',
   },
   expense: 'Expense',
-  saved: {
-    deposit: 'Deposit saved',
-    withdrawal: 'Withdrawal saved',
-  },
+  saved: '{{kind}} saved',
   balanceAfter: 'Balance after:',
   negativeWarning: 'This takes the balance below zero. You can still save it.',
+  alreadyNegativeWarning: 'This takes {{name, isolate}} further below zero. You can still save it.',
   namedNegativeWarning: 'This takes {{name, isolate}} below zero. You can still save it.',
   openingDateNotice:
     '{{name, isolate}} was opened on {{openingDate}}. Saving moves its opening date back, and its balance becomes {{balance}}.',

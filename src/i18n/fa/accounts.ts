@@ -42,6 +42,8 @@ export const accounts: typeof english = {
     noEntriesThisMonth: 'این ماه معامله ندارد',
     deposit: 'دریافت',
     withdraw: 'برداشت',
+    deposit_sarafi: 'رسید',
+    withdraw_sarafi: 'برد',
     statement: 'صورت حساب',
   },
   archive: {

@@ -6,14 +6,14 @@ export const entries: typeof english = {
   kinds: {
     deposit: 'دریافت',
     withdrawal: 'برداشت',
+    deposit_sarafi: 'رسید',
+    withdrawal_sarafi: 'برد',
   },
   expense: 'مصرف',
-  saved: {
-    deposit: 'دریافت ثبت شد',
-    withdrawal: 'برداشت ثبت شد',
-  },
+  saved: '{{kind}} ثبت شد',
   balanceAfter: 'بیلانس بعدی:',
   negativeWarning: 'با این معامله بیلانس منفی می‌شود. باز هم می‌توانید ثبت کنید.',
+  alreadyNegativeWarning: 'با این معامله بیلانس {{name, isolate}} بیشتر منفی می‌شود. باز هم می‌توانید ثبت کنید.',
   namedNegativeWarning: 'با این معامله بیلانس {{name, isolate}} منفی می‌شود. باز هم می‌توانید ثبت کنید.',
   openingDateNotice:
     '{{name, isolate}} در {{openingDate}} افتتاح شده است. با ثبت، تاریخ افتتاح به عقب می‌رود و بیلانس آن {{balance}} می‌شود.',

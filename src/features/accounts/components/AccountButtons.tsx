@@ -28,14 +28,14 @@ export function AccountButtons({ account, onUnarchive }: { account: Account; onU
       ) : (
         <>
           <Button
-            label={t('accounts.detail.deposit')}
+            label={t('accounts.detail.deposit', { context: account.type })}
             icon={showIcons ? 'arrow-down' : undefined}
             variant="accent"
             style={styles.button}
             onPress={() => openEntryForm('deposit')}
           />
           <Button
-            label={t('accounts.detail.withdraw')}
+            label={t('accounts.detail.withdraw', { context: account.type })}
             icon={showIcons ? 'arrow-up' : undefined}
             variant="onBrand"
             style={styles.button}

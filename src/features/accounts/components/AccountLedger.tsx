@@ -31,7 +31,7 @@ export function AccountLedger({ detail, header, onEndReached }: AccountLedgerPro
   return (
     <DayGroupedList
       rows={rows}
-      renderRow={(row) => <EntryRow row={row} accountId={accountId} currency={currency} />}
+      renderRow={(row) => <EntryRow row={row} account={account} />}
       renderDayTotal={({ dayTotal }) => (
         <Money
           amount={dayTotal}

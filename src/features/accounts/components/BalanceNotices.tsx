@@ -23,13 +23,12 @@ export function BalanceNotices({ account, resultingBalance, date, showAccountNam
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatMoney } = useMoneyFormatter();
-  const negativeWarning = showAccountName
-    ? t('entries.namedNegativeWarning', { name: account.name })
-    : t('entries.negativeWarning');
+  const newlyNegativeKey = showAccountName ? 'entries.namedNegativeWarning' : 'entries.negativeWarning';
+  const warningKey = account.balance < 0 ? 'entries.alreadyNegativeWarning' : newlyNegativeKey;
   return (
     <>
       {resultingBalance < 0 && resultingBalance < account.balance && (
-        <Notice kind="warning" message={negativeWarning} />
+        <Notice kind="warning" message={t(warningKey, { name: account.name })} />
       )}
       {date !== null && date < account.openingDate && (
         <Notice

@@ -36,7 +36,10 @@ function EntryForm({ source, initialKind }: { source: EntryFormSource; initialKi
   const { account, entry } = source;
   const { form, actions, balanceWithoutEntry, saveEntry, removeEntry } = useEntryForm(source, initialKind);
   const { control } = form;
-  const kindOptions = ENTRY_KINDS.map((kind) => ({ value: kind, label: t(`entries.kinds.${kind}`) }));
+  const kindOptions = ENTRY_KINDS.map((kind) => ({
+    value: kind,
+    label: t(`entries.kinds.${kind}`, { context: account.type }),
+  }));
 
   return (
     <FormScreen

@@ -2,7 +2,7 @@ import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Currency } from '@/src/data/records';
+import type { AccountWithBalance } from '@/src/data/repositories/accounts';
 import type { LedgerPageRow } from '@/src/data/repositories/ledger';
 import type { LedgerRow } from '@/src/data/repositories/ledgerRows';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -16,8 +16,7 @@ import { EntryAmounts } from './EntryAmounts';
 
 interface EntryRowProps {
   row: LedgerPageRow;
-  accountId: string;
-  currency: Currency;
+  account: AccountWithBalance;
 }
 
 /** A linked entry is edited through its expense or its transfer. */
@@ -27,12 +26,12 @@ function getFormHref({ id: entryId, expenseId, transferId }: LedgerRow, accountI
   return { pathname: '/entry/form', params: { accountId, entryId } };
 }
 
-export function EntryRow({ row, accountId, currency }: EntryRowProps): ReactNode {
+export function EntryRow({ row, account: { id: accountId, type, currency } }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
     <ListRow
-      {...getEntryDescription(row, { t, language })}
+      {...getEntryDescription(row, type, { t, language })}
       leading={<EntryTile row={row} />}
       trailing={<EntryAmounts entry={row} balance={row.runningBalance} currency={currency} />}
       onPress={() => router.navigate(getFormHref(row, accountId))}

@@ -67,7 +67,7 @@ export function useEntryForm({ account, entry }: EntryFormSource, initialKind: E
   const saveEntry = form.handleSubmit((input) =>
     actions.writeAndClose(
       (database) => (entry ? updateEntry(database, entry.id, input) : createEntry(database, input)),
-      t(`entries.saved.${input.kind}`),
+      t('entries.saved', { kind: t(`entries.kinds.${input.kind}`, { context: account.type }) }),
     ),
   );
 

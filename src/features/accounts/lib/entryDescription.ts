@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { AccountType } from '@/src/data/fields';
 import type { LedgerRow } from '@/src/data/repositories/ledgerRows';
 import type { TransferCounterpart } from '@/src/data/repositories/transferCounterparts';
 import { joinCaptionParts } from '@/src/shared/lib/direction';
@@ -33,6 +34,7 @@ export function describeExchange(
 /** Returns the text that names a row in a ledger or a statement's preview. */
 export function getEntryDescription(
   { kind, note, category, counterpart }: Pick<LedgerRow, 'kind' | 'note' | 'category' | 'counterpart'>,
+  accountType: AccountType,
   { t, language }: DescriptionContext,
 ): EntryDescription {
   if (counterpart !== null) {
@@ -48,6 +50,6 @@ export function getEntryDescription(
     const categoryName = getCategoryName(category, language);
     return note ? { title: note, subtitle: categoryName } : { title: categoryName, subtitle: t('entries.expense') };
   }
-  const kindName = t(`entries.kinds.${kind}`);
+  const kindName = t(`entries.kinds.${kind}`, { context: accountType });
   return note ? { title: note, subtitle: kindName } : { title: kindName };
 }

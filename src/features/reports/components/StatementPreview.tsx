@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Currency } from '@/src/data/records';
 import type { Statement, StatementRow } from '@/src/data/repositories/statement';
 import { AccountTile } from '@/src/features/accounts/components/AccountTile';
 import { EntryAmounts } from '@/src/features/accounts/components/EntryAmounts';
@@ -35,7 +34,7 @@ export function StatementPreview({ statement, onSelectPart }: StatementPreviewPr
   return (
     <DayGroupedList
       rows={part.rows}
-      renderRow={(row) => <StatementEntryRow row={row} currency={currency} />}
+      renderRow={(row) => <StatementEntryRow row={row} statement={statement} />}
       header={
         <View style={styles.header}>
           <PartSelector position={position} onSelect={onSelectPart} />
@@ -49,8 +48,8 @@ export function StatementPreview({ statement, onSelectPart }: StatementPreviewPr
             }
             opening={{ label: labels.opening, amount: part.openingBalance }}
             changes={[
-              { label: t('reports.figures.deposits'), amount: part.deposits },
-              { label: t('reports.figures.withdrawals'), amount: -part.withdrawals },
+              { label: t('reports.figures.deposits', { context: account.type }), amount: part.deposits },
+              { label: t('reports.figures.withdrawals', { context: account.type }), amount: -part.withdrawals },
             ]}
             closing={{ label: labels.closing, amount: part.closingBalance }}
             currency={currency}
@@ -72,11 +71,17 @@ export function StatementPreview({ statement, onSelectPart }: StatementPreviewPr
   );
 }
 
-function StatementEntryRow({ row, currency }: { row: StatementRow; currency: Currency }): ReactNode {
+function StatementEntryRow({
+  row,
+  statement: { account, currency },
+}: {
+  row: StatementRow;
+  statement: Statement;
+}): ReactNode {
   const context = useDateLabelContext();
   return (
     <ListRow
-      {...getEntryDescription(row, context)}
+      {...getEntryDescription(row, account.type, context)}
       trailing={<EntryAmounts entry={row} balance={row.balance} currency={currency} />}
     />
   );

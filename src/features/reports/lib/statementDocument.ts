@@ -1,3 +1,4 @@
+import type { Account } from '@/src/data/records';
 import type { Statement, StatementRow } from '@/src/data/repositories/statement';
 import { describeExchange } from '@/src/features/accounts/lib/entryDescription';
 import { isolateText, joinCaptionParts } from '@/src/shared/lib/direction';
@@ -10,7 +11,7 @@ import type { DocumentContext, PdfDocument, TableRow } from './pdf/pdfDocument';
 import { formatAccountCaption, getBalanceLabels, getOpeningNote } from './statementText';
 
 /** Describes an entry in one phrase: `Cooking oil (Stock)`, `Transfer to Bank (for rent)` or `Daily sales`. */
-function describeEntry(row: StatementRow, { language, t }: DocumentContext): string {
+function describeEntry(row: StatementRow, account: Account, { language, t }: DocumentContext): string {
   const note = isolateText(row.note, language);
   if (row.counterpart !== null) {
     const transfer = t(`reports.statement.transfers.${row.kind}`, { name: row.counterpart.accountName });
@@ -21,12 +22,12 @@ function describeEntry(row: StatementRow, { language, t }: DocumentContext): str
     const categoryName = isolateText(getCategoryName(row.category, language), language);
     return note ? `${note} (${categoryName})` : categoryName;
   }
-  return note || t(`entries.kinds.${row.kind}`);
+  return note || t(`entries.kinds.${row.kind}`, { context: account.type });
 }
 
-function buildEntryRow(row: StatementRow, context: DocumentContext): TableRow {
+function buildEntryRow(row: StatementRow, account: Account, context: DocumentContext): TableRow {
   const amounts = row.kind === 'deposit' ? [row.amount, ''] : ['', row.amount];
-  return { cells: [row.date, describeEntry(row, context), ...amounts, row.balance] };
+  return { cells: [row.date, describeEntry(row, account, context), ...amounts, row.balance] };
 }
 
 /** Says what all the parts add up to. */
@@ -53,7 +54,7 @@ export function buildStatementDocument(statement: Statement, context: DocumentCo
   if (partLabel) notes.push(describeWholePeriod(statement, context), formatPartRows(position, t));
   const entryRows: TableRow[] =
     part.rows.length > 0
-      ? part.rows.map((row) => buildEntryRow(row, context))
+      ? part.rows.map((row) => buildEntryRow(row, account, context))
       : [{ cells: ['', t('reports.statement.noEntries')] }];
 
   return {
@@ -65,8 +66,8 @@ export function buildStatementDocument(statement: Statement, context: DocumentCo
     currency,
     keyFigures: [
       { label: labels.opening, value: part.openingBalance },
-      { label: t('reports.figures.deposits'), value: part.deposits },
-      { label: t('reports.figures.withdrawals'), value: part.withdrawals },
+      { label: t('reports.figures.deposits', { context: account.type }), value: part.deposits },
+      { label: t('reports.figures.withdrawals', { context: account.type }), value: part.withdrawals },
       { label: labels.closing, value: part.closingBalance },
     ],
     notes,
@@ -75,8 +76,8 @@ export function buildStatementDocument(statement: Statement, context: DocumentCo
         columns: [
           { heading: t('common.date'), type: 'date' },
           { heading: t('reports.columns.description'), type: 'text' },
-          { heading: t('entries.kinds.deposit'), type: 'figure' },
-          { heading: t('entries.kinds.withdrawal'), type: 'figure' },
+          { heading: t('entries.kinds.deposit', { context: account.type }), type: 'figure' },
+          { heading: t('entries.kinds.withdrawal', { context: account.type }), type: 'figure' },
           { heading: t('reports.columns.balance'), type: 'figure' },
         ],
         rows: [
