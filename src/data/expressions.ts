@@ -6,10 +6,9 @@ import type { DateRange } from '@/src/shared/lib/isoDate';
 import { checkSafeAmount } from '@/src/shared/lib/money';
 
 import type { Orm } from './database';
-import { entries } from './schema';
+import { buildSignedAmount, entries } from './schema';
 
-/** The effect of an entry on its account's balance. */
-export const signedEntryAmount: SQL = sql`case ${entries.kind} when 'deposit' then ${entries.amount} else -${entries.amount} end`;
+export const signedEntryAmount: SQL = buildSignedAmount(entries);
 
 /** Sums `amount` over the rows that meet `condition`. No rows give 0, and an unsafe integer throws. */
 export function buildAmountSum(amount: SQLWrapper, condition?: SQL): SQL<number> {

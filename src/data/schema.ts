@@ -17,6 +17,11 @@ const isAmount = (column: AnySQLiteColumn, min: number): SQL =>
   sql`typeof(${column}) = 'integer' and ${isBetween(column, min, MAX_AMOUNT)}`;
 const isDate = (column: AnySQLiteColumn): SQL => sql`${column} is date(${column}, '+0 days')`;
 
+/** The effect of an entry on its account's balance. A query must repeat it exactly to read it from the index. */
+export function buildSignedAmount({ kind, amount }: Record<'kind' | 'amount', AnySQLiteColumn>): SQL {
+  return sql`case ${kind} when 'deposit' then ${amount} else -${amount} end`;
+}
+
 const timestamps = { createdAt: text('created_at').notNull(), updatedAt: text('updated_at').notNull() };
 
 export const currencies = sqliteTable(
@@ -152,7 +157,15 @@ export const entries = sqliteTable(
     ...timestamps,
   },
   (table) => [
-    index('entries_by_account').on(table.accountId, table.date, table.sequenceNumber, table.kind, table.amount),
+    // With the signed amount in the index, a balance sums it without comparing each entry's kind.
+    index('entries_by_account').on(
+      table.accountId,
+      table.date,
+      table.sequenceNumber,
+      table.kind,
+      table.amount,
+      buildSignedAmount(table),
+    ),
     uniqueIndex('entries_by_expense')
       .on(table.expenseId)
       .where(sql`${table.expenseId} is not null`),

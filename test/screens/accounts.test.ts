@@ -143,7 +143,6 @@ test.each(['/account/unknown', '/account/form?accountId=unknown', '/entry/form',
   },
 );
 
-
 test.each([
   ['AFN', 1],
   ['USD', 2],

@@ -62,7 +62,7 @@ CREATE TABLE `entries` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `entries_id_unique` ON `entries` (`id`);--> statement-breakpoint
-CREATE INDEX `entries_by_account` ON `entries` (`account_id`,`date`,`sequence_number`,`kind`,`amount`);--> statement-breakpoint
+CREATE INDEX `entries_by_account` ON `entries` (`account_id`,`date`,`sequence_number`,`kind`,`amount`,case "kind" when 'deposit' then "amount" else -"amount" end);--> statement-breakpoint
 CREATE UNIQUE INDEX `entries_by_expense` ON `entries` (`expense_id`) WHERE "entries"."expense_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX `entries_by_transfer` ON `entries` (`transfer_id`,`kind`) WHERE "entries"."transfer_id" is not null;--> statement-breakpoint
 CREATE TABLE `expenses` (

@@ -9,7 +9,5 @@ export function sortCategoriesByUsage(categories: Category[], idsByUsage: string
 /** Returns the first `maxCount` categories. A selected category from further down replaces the last of them. */
 export function getChipCategories(categories: Category[], selectedId: string, maxCount: number): Category[] {
   const selectedCategory = categories.slice(maxCount).find(({ id }) => id === selectedId);
-  return selectedCategory
-    ? [...categories.slice(0, maxCount - 1), selectedCategory]
-    : categories.slice(0, maxCount);
+  return selectedCategory ? [...categories.slice(0, maxCount - 1), selectedCategory] : categories.slice(0, maxCount);
 }
