@@ -6,7 +6,8 @@ import type { DateRange } from '@/src/shared/lib/isoDate';
 import { checkSafeAmount } from '@/src/shared/lib/money';
 
 import type { Orm } from './database';
-import { buildSignedAmount, entries } from './schema';
+import { entries } from './schema';
+import { buildSignedAmount } from './signedAmount';
 
 export const signedEntryAmount: SQL = buildSignedAmount(entries);
 

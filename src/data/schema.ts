@@ -6,6 +6,7 @@ import { MAX_AMOUNT } from '@/src/shared/lib/money';
 
 import { ACCOUNT_TYPES, ENTRY_KINDS, TEXT_LIMITS, THEME_PREFERENCES } from './fields';
 import type { CategoryIcon, CategoryPresetKey, CurrencyPresetKey } from './presets';
+import { buildSignedAmount } from './signedAmount';
 
 // A CHECK constraint takes no bound parameters, so these conditions inline their constants.
 const isBetween = (value: AnySQLiteColumn | SQL, min: number, max: number): SQL =>
@@ -16,11 +17,6 @@ const hasLength = (column: AnySQLiteColumn, min: number, max: number): SQL =>
 const isAmount = (column: AnySQLiteColumn, min: number): SQL =>
   sql`typeof(${column}) = 'integer' and ${isBetween(column, min, MAX_AMOUNT)}`;
 const isDate = (column: AnySQLiteColumn): SQL => sql`${column} is date(${column}, '+0 days')`;
-
-/** The effect of an entry on its account's balance. A query must repeat it exactly to read it from the index. */
-export function buildSignedAmount({ kind, amount }: Record<'kind' | 'amount', AnySQLiteColumn>): SQL {
-  return sql`case ${kind} when 'deposit' then ${amount} else -${amount} end`;
-}
 
 const timestamps = { createdAt: text('created_at').notNull(), updatedAt: text('updated_at').notNull() };
 
