@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CURRENCY_PRESET_KEYS, CURRENCY_PRESETS } from '@/src/data/presets';
 import { parseAmount } from '@/src/shared/lib/amountParser';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listAccounts } from '@/src/data/repositories/accounts';
 import { getSpending } from '@/src/data/repositories/spending';

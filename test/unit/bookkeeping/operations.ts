@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ENTRY_KINDS } from '@/src/data/fields';
 import { createAccount, deleteAccount, updateAccount } from '@/src/data/repositories/accounts';

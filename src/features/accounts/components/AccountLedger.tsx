@@ -27,7 +27,7 @@ interface AccountLedgerProps {
 
 export function AccountLedger({ detail, header, onEndReached }: AccountLedgerProps): ReactNode {
   const { account, rows, hasNextPage } = detail;
-  const { id: accountId, currency } = account;
+  const { currency } = account;
   return (
     <DayGroupedList
       rows={rows}
