@@ -55,7 +55,9 @@ input:not([type='checkbox']) {
 .preview aside {
   display: grid;
   gap: 8px;
-  width: 260px;
+  width: 320px;
+  max-height: 100vh;
+  overflow-y: auto;
   max-height: 100vh;
   overflow-y: auto;
 }
