@@ -60,6 +60,11 @@ export function listAccounts(database: Database): Promise<AccountWithBalance[]> 
   return database.read((orm) => selectAccountsWithBalance(orm));
 }
 
+/** Returns all accounts without their balances, so it reads no entry. */
+export function listAccountRecords(database: Database): Promise<Account[]> {
+  return database.read((orm) => orm.select().from(accounts));
+}
+
 export function getAccount(database: Database, accountId: string): Promise<AccountWithBalance> {
   return database.read((orm) => selectAccountWithBalance(orm, accountId));
 }

@@ -10,11 +10,11 @@ import {
   type AccountInput,
   accountInputSchema,
   createAccount,
-  getAccount,
-  listAccounts,
+  listAccountRecords,
   updateAccount,
 } from '@/src/data/repositories/accounts';
 import { findFirstEntryDate } from '@/src/data/repositories/entries';
+import { requireRow } from '@/src/data/ruleError';
 import { useCurrencies, useSelectedCurrency } from '@/src/providers/BooksContext';
 import { useSnapshotQuery } from '@/src/providers/queries';
 import { useToday } from '@/src/providers/TodayProvider';
@@ -75,10 +75,14 @@ function createFormSchema(
 
 export function useAccountFormSource(accountId: string | undefined): UseQueryResult<AccountFormSource> {
   return useSnapshotQuery<AccountFormSource>(async (database) => {
-    const otherAccounts = (await listAccounts(database)).filter(({ id }) => id !== accountId);
+    const accounts = await listAccountRecords(database);
+    const otherAccounts = accounts.filter(({ id }) => id !== accountId);
     if (accountId === undefined) return { account: null, firstEntryDate: null, otherAccounts };
     return {
-      account: await getAccount(database, accountId),
+      account: requireRow(
+        accounts.filter(({ id }) => id === accountId),
+        `accountId=${accountId}`,
+      ),
       firstEntryDate: await findFirstEntryDate(database, accountId),
       otherAccounts,
     };
