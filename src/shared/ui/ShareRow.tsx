@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
 /** Below this width, which grows with the system text size, the amount moves to its own line. */
 const MIN_NAME_WIDTH = 110;
 
-interface ShareRowProps {
+export interface ShareRowProps {
   name: string;
   leading: ReactNode;
   amount: number;

@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Currency } from '@/src/data/records';
 import type { MonthSpending } from '@/src/data/repositories/spending';
+import { CategoryShareRow } from '@/src/features/categories/components/CategoryShareRow';
 import { getMonthRange } from '@/src/shared/lib/calendar';
 import { getMonthName } from '@/src/shared/lib/dateNames';
-import { getCategoryName } from '@/src/shared/lib/recordNames';
 import { AppText } from '@/src/shared/ui/AppText';
 import { Button } from '@/src/shared/ui/Button';
-import { IconTile } from '@/src/shared/ui/IconTile';
-import { ShareRow } from '@/src/shared/ui/ShareRow';
 import { useLanguage } from '@/src/stores/language';
 import { spacing } from '@/src/theme/tokens';
 
@@ -42,14 +40,12 @@ export function MonthBreakdown({ currency, spending }: { currency: Currency; spe
   return (
     <View>
       {visibleCategories.map(({ category, total }) => (
-        <ShareRow
+        <CategoryShareRow
           key={category.id}
-          name={getCategoryName(category, language)}
-          leading={<IconTile icon={category.icon} hexColor={category.color} />}
+          category={category}
           amount={total}
           total={spending.total}
           currency={currency}
-          hexColor={category.color}
           onPress={() => openJournal(category.id)}
         />
       ))}

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Report } from '@/src/data/repositories/report';
+import { CategoryShareRow } from '@/src/features/categories/components/CategoryShareRow';
 import { VendorAvatar } from '@/src/features/vendors/components/VendorAvatar';
-import { getCategoryName } from '@/src/shared/lib/recordNames';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
-import { IconTile } from '@/src/shared/ui/IconTile';
 import { Money } from '@/src/shared/ui/Money';
 import { ShareRow } from '@/src/shared/ui/ShareRow';
-import { useLanguage } from '@/src/stores/language';
 import { CATEGORY_COLORS } from '@/src/theme/categoryColors';
 import { spacing } from '@/src/theme/tokens';
 
@@ -28,19 +26,16 @@ function openJournal({ currency, range }: Report, filter: { categoryId: string }
 }
 
 export function CategoryShares({ report }: { report: Report }): ReactNode {
-  const language = useLanguage();
   const { spending, currency } = report;
   return (
     <Card style={styles.card}>
       {spending.categories.map(({ category, total }) => (
-        <ShareRow
+        <CategoryShareRow
           key={category.id}
-          name={getCategoryName(category, language)}
-          leading={<IconTile icon={category.icon} hexColor={category.color} />}
+          category={category}
           amount={total}
           total={spending.total}
           currency={currency}
-          hexColor={category.color}
           onPress={() => openJournal(report, { categoryId: category.id })}
         />
       ))}
