@@ -27,7 +27,10 @@ export const expenseInputSchema = expenseSchema
 
 export type ExpenseInput = z.infer<typeof expenseInputSchema>;
 
-export type ExpenseDetails = Expense & Pick<ExpenseInput, 'paymentAccountId' | 'receipts'>;
+export interface ExpenseDetails extends Expense, Pick<ExpenseInput, 'paymentAccountId' | 'receipts'> {
+  /** The linked withdrawal. */
+  payment: Entry | null;
+}
 
 async function selectExpense(orm: Orm, expenseId: string): Promise<Expense> {
   const rows = await orm.select().from(expenses).where(eq(expenses.id, expenseId));
@@ -106,11 +109,15 @@ function buildColumnValues(
 }
 
 export function getExpense(database: Database, expenseId: string): Promise<ExpenseDetails> {
-  return database.read(async (orm) => ({
-    ...(await selectExpense(orm, expenseId)),
-    paymentAccountId: (await findPayment(orm, expenseId))?.accountId ?? null,
-    receipts: await selectReceipts(orm, expenseId),
-  }));
+  return database.read(async (orm) => {
+    const payment = (await findPayment(orm, expenseId)) ?? null;
+    return {
+      ...(await selectExpense(orm, expenseId)),
+      payment,
+      paymentAccountId: payment?.accountId ?? null,
+      receipts: await selectReceipts(orm, expenseId),
+    };
+  });
 }
 
 /** Also remembers "Paid from" for the next expense in the same currency. */

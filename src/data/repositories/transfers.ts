@@ -22,11 +22,12 @@ export const transferInputSchema = z.object({
 
 export type TransferInput = z.infer<typeof transferInputSchema>;
 
+type TransferEntries = Record<EntryKind, Entry>;
+
 export interface Transfer extends TransferInput {
   id: string;
+  entries: TransferEntries;
 }
-
-type TransferEntries = Record<EntryKind, Entry>;
 
 async function selectTransferEntries(orm: Orm, transferId: string): Promise<TransferEntries> {
   const rows = await orm.select().from(entries).where(eq(entries.transferId, transferId));
@@ -78,6 +79,7 @@ export async function getTransfer(database: Database, transferId: string): Promi
     destinationAmount: deposit.amount,
     date: withdrawal.date,
     note: withdrawal.note,
+    entries: { withdrawal, deposit },
   };
 }
 

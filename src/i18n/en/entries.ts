@@ -14,6 +14,7 @@ export const entries = {
   negativeWarning: 'This takes the balance below zero. You can still save it.',
   alreadyNegativeWarning: 'This takes {{name, isolate}} further below zero. You can still save it.',
   namedNegativeWarning: 'This takes {{name, isolate}} below zero. You can still save it.',
+  datedNegativeWarning: 'This takes {{name, isolate}} down to {{balance}} on {{date}}. You can still save it.',
   openingDateNotice:
     '{{name, isolate}} was opened on {{openingDate}}. Saving moves its opening date back, and its balance becomes {{balance}}.',
   empty: {

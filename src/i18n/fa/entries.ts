@@ -15,6 +15,8 @@ export const entries: typeof english = {
   negativeWarning: 'با این معامله بیلانس منفی می‌شود. باز هم می‌توانید ثبت کنید.',
   alreadyNegativeWarning: 'با این معامله بیلانس {{name, isolate}} بیشتر منفی می‌شود. باز هم می‌توانید ثبت کنید.',
   namedNegativeWarning: 'با این معامله بیلانس {{name, isolate}} منفی می‌شود. باز هم می‌توانید ثبت کنید.',
+  datedNegativeWarning:
+    'با این معامله بیلانس {{name, isolate}} در {{date}} به {{balance}} می‌رسد. باز هم می‌توانید ثبت کنید.',
   openingDateNotice:
     '{{name, isolate}} در {{openingDate}} افتتاح شده است. با ثبت، تاریخ افتتاح به عقب می‌رود و بیلانس آن {{balance}} می‌شود.',
   empty: {

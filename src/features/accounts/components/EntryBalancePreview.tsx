@@ -3,30 +3,28 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { AccountWithBalance } from '@/src/data/repositories/accounts';
-import { getSignedAmount } from '@/src/data/repositories/entries';
 import { findTypedAmount } from '@/src/shared/forms/amountTextField';
-import { sumAmounts } from '@/src/shared/lib/money';
 import { AppText } from '@/src/shared/ui/AppText';
 import { getBalanceTextColor, Money } from '@/src/shared/ui/Money';
 import { spacing } from '@/src/theme/tokens';
 
-import type { EntryFormState } from '../hooks/useEntryForm';
+import type { EntryFormSource, EntryFormState } from '../hooks/useEntryForm';
+import { buildDraftEntry, getResultingBalance } from '../lib/ledgerChange';
 import { BalanceNotices } from './BalanceNotices';
 import { FutureDateNotice } from './FutureDateNotice';
 
 interface EntryBalancePreviewProps {
   control: EntryFormState['form']['control'];
-  account: AccountWithBalance;
-  balanceWithoutEntry: number;
+  source: EntryFormSource;
 }
 
 /** The live "Balance after" line and its notices. It watches the form, so the form itself need not re-render. */
-export function EntryBalancePreview({ control, account, balanceWithoutEntry }: EntryBalancePreviewProps): ReactNode {
+export function EntryBalancePreview({ control, source: { account, entry } }: EntryBalancePreviewProps): ReactNode {
   const { t } = useTranslation();
   const [kind, amountText, date] = useWatch({ control, name: ['kind', 'amount', 'date'] });
   const amount = findTypedAmount(amountText, account.currency) ?? 0;
-  const resultingBalance = sumAmounts([balanceWithoutEntry, getSignedAmount({ kind, amount })]);
+  const change = { account, savedEntry: entry, draftEntry: buildDraftEntry({ kind, amount, date }, entry) };
+  const resultingBalance = getResultingBalance(change);
 
   return (
     <>
@@ -42,7 +40,7 @@ export function EntryBalancePreview({ control, account, balanceWithoutEntry }: E
           showUnit={false}
         />
       </View>
-      <BalanceNotices account={account} resultingBalance={resultingBalance} date={date} />
+      <BalanceNotices change={change} />
       <FutureDateNotice date={date} />
     </>
   );

@@ -34,7 +34,7 @@ export function EntryFormScreen({ accountId, entryId, initialKind }: EntryFormSc
 function EntryForm({ source, initialKind }: { source: EntryFormSource; initialKind: EntryKind }): ReactNode {
   const { t } = useTranslation();
   const { account, entry } = source;
-  const { form, actions, balanceWithoutEntry, saveEntry, removeEntry } = useEntryForm(source, initialKind);
+  const { form, actions, saveEntry, removeEntry } = useEntryForm(source, initialKind);
   const { control } = form;
   const kindOptions = ENTRY_KINDS.map((kind) => ({
     value: kind,
@@ -72,7 +72,7 @@ function EntryForm({ source, initialKind }: { source: EntryFormSource; initialKi
         )}
       />
       <AmountField control={control} name="amount" label={t('common.amount')} currency={account.currency} autoFocus />
-      <EntryBalancePreview control={control} account={account} balanceWithoutEntry={balanceWithoutEntry} />
+      <EntryBalancePreview control={control} source={source} />
       <DateField control={control} name="date" label={t('common.date')} />
       <TextField control={control} name="note" label={t('common.note')} icon="text" maxLength={TEXT_LIMITS.note} />
     </FormScreen>

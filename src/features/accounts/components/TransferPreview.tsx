@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { findTypedAmount } from '@/src/shared/forms/amountTextField';
 import { formatDecimal } from '@/src/shared/lib/digits';
-import { sumAmounts } from '@/src/shared/lib/money';
 import { getCurrencyUnit } from '@/src/shared/lib/recordNames';
 import { AppText } from '@/src/shared/ui/AppText';
 import { useLanguage } from '@/src/stores/language';
 
 import type { TransferFormSource, TransferFormState } from '../hooks/useTransferForm';
 import { type CurrencyAmount, getImpliedRate } from '../lib/exchangeRate';
-import { getTransferEffect, isExchange } from '../lib/transferSides';
+import { isExchange, listLedgerChanges } from '../lib/transferSides';
 import { BalanceNotices } from './BalanceNotices';
 import { FutureDateNotice } from './FutureDateNotice';
 
@@ -32,6 +31,7 @@ export function TransferPreview({ control, source: { transfer, accounts } }: Tra
     destinationAccountId: destinationAccount.id,
     sourceAmount: findTypedAmount(sourceText, sourceAccount.currency) ?? 0,
     destinationAmount: findTypedAmount(hasTwoAmounts ? destinationText : sourceText, destinationAccount.currency) ?? 0,
+    date,
   };
 
   return (
@@ -42,19 +42,9 @@ export function TransferPreview({ control, source: { transfer, accounts } }: Tra
           received={{ amount: draft.destinationAmount, currency: destinationAccount.currency }}
         />
       )}
-      {accounts.map((account) => {
-        const savedEffect = transfer ? getTransferEffect(transfer, account.id) : 0;
-        const isSelected = account.id === sourceAccount.id || account.id === destinationAccount.id;
-        return (
-          <BalanceNotices
-            key={account.id}
-            account={account}
-            resultingBalance={sumAmounts([account.balance, -savedEffect, getTransferEffect(draft, account.id)])}
-            date={isSelected ? date : null}
-            showAccountName
-          />
-        );
-      })}
+      {listLedgerChanges(accounts, transfer, draft).map((change) => (
+        <BalanceNotices key={change.account.id} change={change} showAccountName />
+      ))}
       <FutureDateNotice date={date} />
     </>
   );

@@ -12,7 +12,6 @@ import {
   type EntryInput,
   entryInputSchema,
   getPlainEntry,
-  getSignedAmount,
   updateEntry,
 } from '@/src/data/repositories/entries';
 import { useSnapshotQuery } from '@/src/providers/queries';
@@ -21,7 +20,9 @@ import { confirmDeletion } from '@/src/shared/feedback/confirmation';
 import { createAmountTextField } from '@/src/shared/forms/amountTextField';
 import { type FormActions, useFormActions } from '@/src/shared/forms/useFormActions';
 import { useMoneyFormatter } from '@/src/shared/hooks/useMoneyFormatter';
-import { convertToDecimalText, sumAmounts } from '@/src/shared/lib/money';
+import { convertToDecimalText } from '@/src/shared/lib/money';
+
+import { getResultingBalance } from '../lib/ledgerChange';
 
 export interface EntryFormSource {
   account: AccountWithBalance;
@@ -34,8 +35,6 @@ type EntryFormValues = Omit<EntryInput, 'amount'> & { amount: string };
 export interface EntryFormState {
   form: UseFormReturn<EntryFormValues, unknown, EntryInput>;
   actions: FormActions;
-  /** The account's balance less the effect of the entry being edited. */
-  balanceWithoutEntry: number;
   saveEntry(): void;
   removeEntry(entryId: string): void;
 }
@@ -62,7 +61,6 @@ export function useEntryForm({ account, entry }: EntryFormSource, initialKind: E
       note: entry?.note ?? '',
     },
   });
-  const balanceWithoutEntry = entry ? sumAmounts([account.balance, -getSignedAmount(entry)]) : account.balance;
 
   const saveEntry = form.handleSubmit((input) =>
     actions.writeAndClose(
@@ -72,6 +70,7 @@ export function useEntryForm({ account, entry }: EntryFormSource, initialKind: E
   );
 
   async function removeEntry(entryId: string): Promise<void> {
+    const balanceWithoutEntry = getResultingBalance({ account, savedEntry: entry, draftEntry: null });
     const isConfirmed = await confirmDeletion({
       title: t('entries.delete.title'),
       message: t('entries.delete.message', { balance: formatMoney(balanceWithoutEntry, account.currency) }),
@@ -81,5 +80,5 @@ export function useEntryForm({ account, entry }: EntryFormSource, initialKind: E
       await actions.writeAndClose((database) => deleteEntry(database, entryId), t('entries.delete.done'));
   }
 
-  return { form, actions, balanceWithoutEntry, saveEntry, removeEntry };
+  return { form, actions, saveEntry, removeEntry };
 }

@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
+import type { Entry } from '@/src/data/records';
 import { type AccountWithBalance, listAccounts } from '@/src/data/repositories/accounts';
 import {
   createTransfer,
@@ -20,15 +21,9 @@ import { confirmDeletion } from '@/src/shared/feedback/confirmation';
 import { createAmountTextField } from '@/src/shared/forms/amountTextField';
 import { type FormActions, useFormActions } from '@/src/shared/forms/useFormActions';
 import { useMoneyFormatter } from '@/src/shared/hooks/useMoneyFormatter';
-import { sumAmounts } from '@/src/shared/lib/money';
 
-import {
-  findDefaultSides,
-  getSavedSides,
-  getTransferEffect,
-  isExchange,
-  type TransferSides,
-} from '../lib/transferSides';
+import { getResultingBalance } from '../lib/ledgerChange';
+import { findDefaultSides, getSavedSides, isExchange, type TransferSides } from '../lib/transferSides';
 
 export interface TransferFormSource {
   /** Null for a new transfer. */
@@ -108,15 +103,15 @@ export function useTransferForm({ transfer, initialSides }: TransferFormSource):
 
   async function removeTransfer(savedTransfer: Transfer): Promise<void> {
     const { sourceAccount, destinationAccount } = initialSides;
-    const formatBalanceWithoutTransfer = ({ id, balance, currency }: AccountWithBalance): string =>
-      formatMoney(sumAmounts([balance, -getTransferEffect(savedTransfer, id)]), currency);
+    const formatBalanceWithoutEntry = (account: AccountWithBalance, savedEntry: Entry): string =>
+      formatMoney(getResultingBalance({ account, savedEntry, draftEntry: null }), account.currency);
     const isConfirmed = await confirmDeletion({
       title: t('transfers.delete.title'),
       message: t('transfers.delete.message', {
         sourceName: sourceAccount.name,
-        sourceBalance: formatBalanceWithoutTransfer(sourceAccount),
+        sourceBalance: formatBalanceWithoutEntry(sourceAccount, savedTransfer.entries.withdrawal),
         destinationName: destinationAccount.name,
-        destinationBalance: formatBalanceWithoutTransfer(destinationAccount),
+        destinationBalance: formatBalanceWithoutEntry(destinationAccount, savedTransfer.entries.deposit),
       }),
       confirmLabel: t('transfers.delete.action'),
     });

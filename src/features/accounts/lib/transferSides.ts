@@ -2,6 +2,8 @@ import type { AccountWithBalance } from '@/src/data/repositories/accounts';
 import type { Transfer, TransferInput } from '@/src/data/repositories/transfers';
 import { convertToDecimalText } from '@/src/shared/lib/money';
 
+import { buildDraftEntry, type LedgerChange } from './ledgerChange';
+
 export const TRANSFER_SIDES = ['source', 'destination'] as const;
 
 export type TransferSide = (typeof TRANSFER_SIDES)[number];
@@ -77,8 +79,23 @@ export function replaceAccount(sides: TransferSides, side: TransferSide, account
   return nextSides;
 }
 
-/** Returns the effect of `transfer` on the balance of one account. */
-export function getTransferEffect(transfer: Omit<TransferInput, 'date' | 'note'>, accountId: string): number {
-  if (accountId === transfer.sourceAccountId) return -transfer.sourceAmount;
-  return accountId === transfer.destinationAccountId ? transfer.destinationAmount : 0;
+/** Returns what saving `draft` over `savedTransfer` does to each of `accounts` that either of them uses. */
+export function listLedgerChanges(
+  accounts: AccountWithBalance[],
+  savedTransfer: Transfer | null,
+  draft: Omit<TransferInput, 'note'>,
+): LedgerChange[] {
+  const { withdrawal = null, deposit = null } = savedTransfer?.entries ?? {};
+  const { sourceAccountId, destinationAccountId, sourceAmount, destinationAmount, date } = draft;
+  const draftEntriesByAccountId = {
+    [sourceAccountId]: buildDraftEntry({ kind: 'withdrawal', amount: sourceAmount, date }, withdrawal),
+    [destinationAccountId]: buildDraftEntry({ kind: 'deposit', amount: destinationAmount, date }, deposit),
+  };
+  return accounts
+    .map((account) => ({
+      account,
+      savedEntry: [withdrawal, deposit].find((entry) => entry?.accountId === account.id) ?? null,
+      draftEntry: draftEntriesByAccountId[account.id] ?? null,
+    }))
+    .filter(({ savedEntry, draftEntry }) => savedEntry !== null || draftEntry !== null);
 }
