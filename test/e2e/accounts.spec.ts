@@ -46,6 +46,7 @@ test('keeps a date saved in Kabul when the books are opened in Los Angeles', asy
   await getButton(page, /^برداشت .*۲۵۰/).click();
   await expect(getButton(page, 'تاریخ امروز، ۱ حمل ۱۴۰۵')).toBeVisible();
 
+  await expect(page).toHaveURL(/entryId=/);
   const storageState = await page.context().storageState({ indexedDB: true });
   const losAngelesPage = await browser.newPage({ storageState, timezoneId: 'America/Los_Angeles' });
   await losAngelesPage.clock.setSystemTime(instant);

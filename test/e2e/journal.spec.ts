@@ -18,6 +18,7 @@ test("finds last month's flour with filters and a mistyped search", async ({ pag
   await expect(getButton(page, /^Cooking oil/)).toHaveCount(0);
   await expect(getVisibleText(page, /^\d+ expenses are on other dates\.$/)).toBeVisible();
 
-  const rowCount = await getButton(page, /^4 sacks of flour/).count();
-  await expect(page.getByRole('status').filter({ hasText: 'AFN' })).toContainText(new RegExp(`^${rowCount} expense`));
+  const listSummary = await page.getByRole('status').filter({ hasText: 'AFN' }).innerText();
+  const [, expenseCount] = listSummary.match(/^(\d+) expense/)!;
+  await expect(getButton(page, /^4 sacks of flour/)).toHaveCount(Number(expenseCount));
 });

@@ -18,23 +18,32 @@ async function leaveAndReturn(page: Page) {
   await page.getByRole('heading', { name: 'Enter your passcode' }).waitFor();
 }
 
+/** Keeps a toast from expiring on a slow machine, by dropping every timeout of a second or more. */
+function disableLongTimeouts(page: Page) {
+  return page.evaluate(() => {
+    const scheduleTimeout = window.setTimeout;
+    const scheduleShortTimeout = (handler: TimerHandler, delayMs = 0, ...handlerArguments: unknown[]) =>
+      delayMs < 1000 ? scheduleTimeout(handler, delayMs, ...handlerArguments) : 0;
+    Object.assign(window, { setTimeout: scheduleShortTimeout });
+  });
+}
+
 async function enableLock(page: Page) {
-  await page.goto('/settings?sample=empty');
   await page.getByRole('switch', { name: 'App lock' }).click();
   await getButton(page, 'Set a passcode').click();
   await enterPasscode(page, 'Choose a new passcode');
   await enterPasscode(page, 'Enter it once more');
   await page.getByRole('switch', { name: 'App lock', checked: true, includeHidden: true }).waitFor();
+  await expect(page).toHaveURL('/settings');
 }
 
+test.beforeEach(({ page }) => page.goto('/settings?sample=empty'));
+
 test('the lock covers an open sheet and a toast', async ({ page }) => {
-  await page.addInitScript(() => localStorage.setItem('biometricsEnrolled', 'true'));
+  await page.evaluate(() => localStorage.setItem('biometricsEnrolled', 'true'));
+  await disableLongTimeouts(page);
   await enableLock(page);
-  // The toast library suspends its timeouts while the page reports that it is hidden.
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
+  await expect(page.getByRole('dialog').or(page.getByRole('alert'))).toHaveCount(2);
   await leaveAndReturn(page);
   const screenshotOverSheetAndToast = await page.screenshot();
   await expect(page.getByText('Unlock with a fingerprint?')).toBeAttached();

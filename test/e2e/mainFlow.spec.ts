@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { fillInput, saveForm } from './support/forms';
-import { getButton, test } from './support/test';
+import { getButton, reloadAtPath, test } from './support/test';
 
 test('keeps an account, its entries and an expense from First run across a reload', async ({ page }) => {
   await page.goto('/');
@@ -29,7 +29,7 @@ test('keeps an account, its entries and an expense from First run across a reloa
   await page.getByRole('radio', { name: 'Shop till' }).click();
   await saveForm(page);
 
-  await page.reload();
+  await reloadAtPath(page, '/');
   await getButton(page, 'Shop till Cash box 1,250 AFN').click();
   await expect(getButton(page, 'General Expense −50 1,250')).toBeVisible();
   await expect(getButton(page, 'Withdrawal −200 1,300')).toBeVisible();

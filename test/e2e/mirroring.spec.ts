@@ -22,7 +22,7 @@ for (const { language, chartName, lastMonth, expectedSide } of CASES) {
     await chart.waitFor();
 
     await expect(chart.getByRole('radio').last()).toHaveText(lastMonth);
-    expect(await getRelativeSides(chart.getByTestId('chart-stack'))).toEqual(Array(5).fill(expectedSide));
-    expect(await getRelativeSides(page.getByRole('tab'))).toEqual(Array(2).fill(expectedSide));
+    await expect.poll(() => getRelativeSides(chart.getByTestId('chart-stack'))).toEqual(Array(5).fill(expectedSide));
+    await expect.poll(() => getRelativeSides(page.getByRole('tab'))).toEqual(Array(2).fill(expectedSide));
   });
 }

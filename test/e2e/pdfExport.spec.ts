@@ -36,6 +36,7 @@ test('acceptance: a statement PDF shows the opening balance, the deposit and the
 
 test('acceptance: the PDF of a journal filtered by category has only its rows and its total', async ({ page }) => {
   await page.goto('/journal/AFN?sample=shop');
+  await expect(getButton(page, /^Delivery/).first()).toBeVisible();
   await getButton(page, 'Category').click();
   await page.getByRole('radio', { name: 'Meals' }).click();
   await expect(getButton(page, /^Delivery/)).toHaveCount(0);

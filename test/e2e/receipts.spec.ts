@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getVisibleText, test } from './support/test';
+import { saveForm } from './support/forms';
+import { getButton, reloadAtPath, test } from './support/test';
 
 async function createPngFile(page: Page, size: { width: number; height: number }) {
   const dataUrl = await page.evaluate(({ width, height }) => {
@@ -31,10 +32,9 @@ test('shows the 1600 × 1200 copy of a 4000 × 3000 receipt after a reload', asy
   await (await openFileChooser(page)).setFiles(file);
   await expect(getButton(page, 'Receipt photo 1')).toBeVisible();
   await expect(getButton(page, 'Add receipt photo')).toBeEnabled();
-  await getButton(page, 'Save').click();
-  await expect(getVisibleText(page, 'Expense saved')).toBeVisible();
+  await saveForm(page);
 
-  await page.reload();
+  await reloadAtPath(page, '/journal/AFN');
   await getButton(page, /Flour/).click();
   await getButton(page, 'Receipt photo 1').click();
   const image = page.getByRole('img', { name: 'Receipt photo' }).locator('img');
@@ -44,7 +44,7 @@ test('shows the 1600 × 1200 copy of a 4000 × 3000 receipt after a reload', asy
 
 test('brings the draft back after a reload while the picker is open', async ({ page }) => {
   await openFileChooser(page);
-  await page.reload();
+  await reloadAtPath(page, '/expense/form?currencyCode=AFN');
   await getButton(page, 'Continue without it').click();
   await expect(page.getByLabel('Description')).toHaveValue('Flour');
 });

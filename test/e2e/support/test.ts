@@ -21,3 +21,9 @@ export function getButton(scope: Page | Locator, name: string | RegExp) {
 export function getVisibleText(scope: Page | Locator, text: string | RegExp) {
   return scope.getByText(text, { exact: true }).filter({ visible: true });
 }
+
+/** Reloads once the URL is `path`. The router updates the URL asynchronously, after the screen has changed. */
+export async function reloadAtPath(page: Page, path: string) {
+  await expect(page).toHaveURL(path);
+  await page.reload();
+}
