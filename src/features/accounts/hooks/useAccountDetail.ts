@@ -1,15 +1,11 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-
 import {
   type AccountSummary,
   getAccountSummary,
   getLedgerPage,
-  type LedgerCursor,
+  type LedgerPage,
   type LedgerPageRow,
 } from '@/src/data/repositories/ledger';
-import { useDatabase } from '@/src/providers/DatabaseProvider';
-import { useLiveQuery } from '@/src/providers/queries';
+import { useLiveQuery, usePagedQuery } from '@/src/providers/queries';
 import type { QueryStatus } from '@/src/shared/feedback/QueryErrorState';
 import { useCurrentMonth } from '@/src/shared/hooks/useDateContext';
 import { getMonthRange } from '@/src/shared/lib/calendar';
@@ -27,29 +23,19 @@ interface AccountDetailQuery extends QueryStatus {
 }
 
 export function useAccountDetail(accountId: string): AccountDetailQuery {
-  const database = useDatabase();
-  const isFocused = useIsFocused();
   const monthRange = getMonthRange(useCurrentMonth());
-  const summaryQuery = useLiveQuery(['accountSummary', accountId, monthRange], () =>
+  const summaryQuery = useLiveQuery(['accountSummary', accountId, monthRange], (database) =>
     getAccountSummary(database, accountId, monthRange),
   );
-  const ledgerQuery = useInfiniteQuery({
-    queryKey: ['ledger', accountId],
-    queryFn: ({ pageParam }) => getLedgerPage(database, accountId, pageParam),
-    initialPageParam: null as LedgerCursor | null,
-    getNextPageParam: (page) => page.nextCursor,
-    enabled: isFocused,
-  });
-  const { hasNextPage, isFetching, fetchNextPage } = ledgerQuery;
-  const rows = ledgerQuery.data?.pages.flatMap((page) => page.rows);
+  const ledgerQuery = usePagedQuery<LedgerPage>(['ledger', accountId], (database, previousPage) =>
+    getLedgerPage(database, accountId, previousPage?.nextCursor ?? null),
+  );
+  const rows = ledgerQuery.pages?.flatMap((page) => page.rows);
 
   return {
-    data: summaryQuery.data && rows && { ...summaryQuery.data, rows, hasNextPage },
+    data: summaryQuery.data && rows && { ...summaryQuery.data, rows, hasNextPage: ledgerQuery.hasNextPage },
     error: summaryQuery.error ?? ledgerQuery.error,
     refetch: () => Promise.all([summaryQuery.refetch(), ledgerQuery.refetch()]),
-    loadNextPage() {
-      // A page appended before a pending refetch has run would mark the outdated pages as fresh.
-      if (hasNextPage && isFocused && !isFetching) void fetchNextPage({ cancelRefetch: false });
-    },
+    loadNextPage: ledgerQuery.loadNextPage,
   };
 }
