@@ -61,3 +61,12 @@ test('a double tap on "Save, add another" does not submit the emptied form', asy
   await getButton(page, 'Save').click({ trial: true });
   await expect(getVisibleText(page, 'Enter an amount.')).toHaveCount(0);
 });
+
+test('a double tap on Save does not press the screen under the form', async ({ page }) => {
+  await page.goto('/accounts?sample=empty');
+  await getButton(page, 'Add account').click();
+  await fillInput(page, 'Name', 'Shop till');
+  await pressTwice(getButton(page, 'Save'), '#root:not(:has([aria-label="Save"]))');
+  await expect(getButton(page, /^Shop till/)).toBeVisible();
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Accounts');
+});

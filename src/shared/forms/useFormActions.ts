@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import { useWriteAction, type Write } from '../hooks/useWriteAction';
+import { activateRootDoubleTapGuard } from '../ui/DoubleTapGuard';
 
 export interface FormActions {
   isWriting: boolean;
@@ -40,7 +41,9 @@ export function useFormActions(): FormActions {
     async writeAndClose(write, successMessage) {
       const hasSucceeded = await runFormWrite(write, successMessage, 'closing');
       // The user may have left during a slow write, and closing again would close another screen.
-      if (hasSucceeded && navigation.isFocused()) router.back();
+      if (!hasSucceeded || !navigation.isFocused()) return;
+      activateRootDoubleTapGuard();
+      router.back();
     },
     writeAndStay: (write, successMessage) => runFormWrite(write, successMessage, 'editing'),
     isClosing: () => phase.current === 'closing',

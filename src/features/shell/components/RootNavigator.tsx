@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { LockGate } from '@/src/features/lock/components/LockGate';
 import { OverlayHost } from '@/src/shared/feedback/OverlayHost';
+import { RootDoubleTapGuard } from '@/src/shared/ui/DoubleTapGuard';
 import { useColors } from '@/src/theme/useColors';
 
 export function RootNavigator(): ReactNode {
@@ -13,6 +14,7 @@ export function RootNavigator(): ReactNode {
       <LockGate>
         <OverlayHost>
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+          <RootDoubleTapGuard />
         </OverlayHost>
       </LockGate>
     </KeyboardProvider>
