@@ -14,15 +14,21 @@ import { PLOT_HEIGHT } from '../lib/chartBars';
 const LABEL_HEIGHT = textStyles.caption.lineHeight;
 
 /** Native text, because SVG text breaks joined Dari letters on Android. Screen readers get the bars' labels instead. */
-export function AxisLabels({ ticks, decimals }: { ticks: number[]; decimals: number }): ReactNode {
+export function TickLabel({ tick, decimals }: { tick: number; decimals: number }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
-    <View aria-hidden style={styles.labels}>
+    <AppText aria-hidden variant="caption" color="secondaryText" allowFontScaling={false} style={styles.label}>
+      {formatAxisTick(tick, decimals, language, t)}
+    </AppText>
+  );
+}
+
+export function AxisLabels({ ticks, decimals }: { ticks: number[]; decimals: number }): ReactNode {
+  return (
+    <View style={styles.labels}>
       {ticks.map((tick) => (
-        <AppText key={tick} variant="caption" color="secondaryText" allowFontScaling={false} style={styles.label}>
-          {formatAxisTick(tick, decimals, language, t)}
-        </AppText>
+        <TickLabel key={tick} tick={tick} decimals={decimals} />
       ))}
     </View>
   );

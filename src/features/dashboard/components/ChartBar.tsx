@@ -92,7 +92,7 @@ const useStyles = defineStyles((colors) => ({
   stack: { overflow: 'hidden', borderTopStartRadius: 7, borderTopEndRadius: 7, transformOrigin: 'bottom' },
   emptyBar: { width: BAR_WIDTH, height: 3, borderRadius: radii.pill, backgroundColor: colors.border },
   monthPill: {
-    width: '100%',
+    width: '88%',
     maxWidth: sizes.touchTarget,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

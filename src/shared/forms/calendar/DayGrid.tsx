@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useToday } from '@/src/providers/TodayProvider';
 import type { CalendarMonth } from '@/src/shared/lib/calendar';
@@ -15,6 +15,7 @@ import { defineStyles } from '@/src/theme/defineStyles';
 import { GRID_FONT_SCALE_LIMIT, radii, sizes } from '@/src/theme/tokens';
 
 const DAY_SIZE = 40;
+const FULL_WEEK_WIDTH = 7 * sizes.touchTarget;
 
 interface DaySelection {
   selection: DateRange | null;
@@ -24,8 +25,10 @@ interface DaySelection {
 export function DayGrid({ month, selection, onSelect }: DaySelection & { month: CalendarMonth }): ReactNode {
   const styles = useStyles();
   const language = useLanguage();
+  // On a narrow phone the grid extends into the sheet's padding, to keep its touch targets wide.
+  const minWidth = Math.min(FULL_WEEK_WIDTH, useWindowDimensions().width);
   return (
-    <>
+    <View style={[styles.grid, { minWidth }]}>
       <View aria-hidden style={styles.weekdays}>
         {getWeekdayIndexes(month.calendar).map((weekdayIndex) => (
           <AppText
@@ -49,7 +52,7 @@ export function DayGrid({ month, selection, onSelect }: DaySelection & { month: 
           ))}
         </View>
       ))}
-    </>
+    </View>
   );
 }
 
@@ -81,6 +84,7 @@ function DayCell({ date, day, selection, onSelect }: GridDay & DaySelection): Re
 }
 
 const useStyles = defineStyles((colors) => ({
+  grid: { flex: 1, width: '100%', alignSelf: 'center' },
   weekdays: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
   week: { flexDirection: 'row', height: sizes.touchTarget },
   column: { flex: 1 },
