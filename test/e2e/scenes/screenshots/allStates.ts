@@ -6,33 +6,34 @@ import { SCENES } from '../catalogue';
 import { DEVICE_LOCALES, runScene } from '../support/scene';
 import { saveSettledScreenshot } from '../support/screenshot';
 
-const LARGE_PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 320, height: 568 };
+/** Set VIEWPORTS to capture other sizes, as in `VIEWPORTS=360x640,800x1280`. */
+const VIEWPORTS = (process.env.VIEWPORTS ?? '390x844,320x568').split(',').map(parseViewport);
 
-/** A scene runs in the first variant. Each of the others differs from the previous one in one setting. */
-const VARIANTS = [
-  { colorScheme: 'light', viewport: LARGE_PHONE },
-  { colorScheme: 'light', viewport: SMALL_PHONE },
-  { colorScheme: 'dark', viewport: SMALL_PHONE },
-  { colorScheme: 'dark', viewport: LARGE_PHONE },
-] as const;
+function parseViewport(text: string) {
+  const [width, height] = text.split('x').map(Number);
+  if (!width || !height) throw new RangeError(`VIEWPORTS entry "${text}" is not <width>x<height>`);
+  return { width, height };
+}
 
-for (const language of LANGUAGES) {
-  test.describe(language, () => {
-    test.use({ locale: DEVICE_LOCALES[language] });
+// Each viewport has its own launch. After a resize, a sheet moves only once it has been measured again,
+// and a scroll view keeps the offset of the previous size.
+for (const viewport of VIEWPORTS) {
+  for (const language of LANGUAGES) {
+    test.describe(`${language} ${viewport.width}`, () => {
+      test.use({ locale: DEVICE_LOCALES[language], viewport });
 
-    for (const scene of SCENES) {
-      test(scene.name, ({ page }) =>
-        runScene(page, scene, language, async (stateName) => {
-          for (const { colorScheme, viewport } of VARIANTS) {
-            await page.emulateMedia({ colorScheme });
-            await page.setViewportSize(viewport);
-            const outputDirectory = `screenshots/${language}-${colorScheme}-${viewport.width}`;
-            await saveSettledScreenshot(page, `${outputDirectory}/${scene.name}.${stateName}.png`);
-          }
-          await page.emulateMedia({ colorScheme: 'light' });
-        }),
-      );
-    }
-  });
+      for (const scene of SCENES) {
+        test(scene.name, ({ page }) =>
+          runScene(page, scene, language, async (stateName) => {
+            for (const colorScheme of ['light', 'dark'] as const) {
+              await page.emulateMedia({ colorScheme });
+              const outputDirectory = `screenshots/${language}-${colorScheme}-${viewport.width}`;
+              await saveSettledScreenshot(page, `${outputDirectory}/${scene.name}.${stateName}.png`);
+            }
+            await page.emulateMedia({ colorScheme: 'light' });
+          }),
+        );
+      }
+    });
+  }
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 const MAX_ATTEMPT_COUNT = 4;
-/** After a resize, a sheet moves only once react-native-web has measured it, in a later task. */
+/** A sheet moves into place only once react-native-web has measured it, in a later task. */
 const LAYOUT_DELAY_MS = 150;
 /** Hides Expo's error overlay, and the refresh badge that it shows when a project file changes. */
 const HIDDEN_OVERLAY_STYLE = 'body > :not(#root), .__expo_fast_refresh { display: none !important }';
