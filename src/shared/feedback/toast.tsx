@@ -37,7 +37,8 @@ function ToastMessage({ kind, message }: { kind: ToastKind; message: string }): 
 }
 
 const useStyles = defineStyles((colors) => ({
-  column: { ...contentColumn, alignItems: 'center' },
+  // What lies under a toast must stay usable. The absolute position leaves the library's gesture view without an area.
+  column: { ...contentColumn, position: 'absolute', bottom: 0, alignItems: 'center', pointerEvents: 'none' },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomBarLayout } from '@/src/shared/layout/bottomBar';
 import { AppText } from '@/src/shared/ui/AppText';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Touchable } from '@/src/shared/ui/Touchable';
@@ -18,7 +19,9 @@ const TABS = [
 ] as const;
 
 const ICON_PILL_HEIGHT = 30;
+const ITEM_TOP_PADDING = 10;
 const ADD_BUTTON_SIZE = 58;
+const ADD_BUTTON_OVERHANG = ADD_BUTTON_SIZE - ICON_PILL_HEIGHT - ITEM_TOP_PADDING;
 
 interface TabBarProps {
   activeRouteName: string | undefined;
@@ -29,11 +32,12 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const reportLayout = useBottomBarLayout(ADD_BUTTON_OVERHANG);
   const addedRecord = activeRouteName === 'accounts' ? 'account' : 'expense';
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.row}>
+      <View role="tablist" style={styles.row} onLayout={reportLayout}>
         {TABS.map((tab) => (
           <TabItem
             key={tab.routeName}
@@ -95,7 +99,7 @@ function TabLabel({ text, color }: { text: string; color: ColorName }): ReactNod
 const useStyles = defineStyles((colors) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
   row: { ...contentColumn, flexDirection: 'row', paddingHorizontal: spacing.sm },
-  item: { flex: 1, alignItems: 'center', paddingTop: 10, paddingBottom: spacing.sm },
+  item: { flex: 1, alignItems: 'center', paddingTop: ITEM_TOP_PADDING, paddingBottom: spacing.sm },
   iconPill: {
     width: 56,
     height: ICON_PILL_HEIGHT,
