@@ -15,5 +15,8 @@ export const contentColumn = {
   paddingHorizontal: spacing.screenEdge,
 } as const;
 
+/** In a narrower window, layouts give up decoration to keep their content on one row. */
+export const MIN_REGULAR_WINDOW_WIDTH = 360;
+
 /** The limit of system text scaling inside fixed grids: the tab bar, segments, keypads and the calendar. */
 export const GRID_FONT_SCALE_LIMIT = 1.3;

@@ -6,6 +6,7 @@ import type { Currency } from '@/src/data/records';
 import { useLanguage } from '@/src/stores/language';
 import { sizes } from '@/src/theme/tokens';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { getAmountDisplay } from '../lib/amountEditing';
 import { parseAmount } from '../lib/amountParser';
 import { prefixSign } from '../lib/money';
@@ -15,6 +16,7 @@ import { MainFigure } from '../ui/MainFigure';
 import { findTypedAmount, getAmountErrorCode } from './amountTextField';
 import type { FieldBinding } from './fieldBinding';
 import { FieldMessage } from './FieldMessage';
+import { useScrollToField } from './FormScrollView';
 
 interface AmountFieldProps {
   /** The accessible name. */
@@ -56,6 +58,9 @@ export function AmountField<Values extends FieldValues, Output>({
   const { figure, expression } = getAmountDisplay(value, getAmountFormat(currency), language);
   const showMinusSign = isNegative && findTypedAmount(value, currency) !== null;
   const unsignedColor = value === '' ? 'secondaryText' : 'text';
+  const mainVariant = useIsShortWindow() ? 'mainAmount' : 'formAmount';
+  const scrollToField = useScrollToField();
+  const fieldRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
 
   // Android keeps the keyboard of the previous field open when this one takes the focus, by a tap or from the form.
@@ -63,17 +68,18 @@ export function AmountField<Values extends FieldValues, Output>({
     focus() {
       Keyboard.dismiss();
       inputRef.current?.focus();
+      scrollToField(fieldRef);
     },
   }));
 
   return (
-    <View style={isCompact ? styles.compactField : styles.field}>
+    <View ref={fieldRef} style={isCompact ? styles.compactField : styles.field}>
       <View style={styles.figure}>
         <View aria-hidden={expression === null}>
           <MainFigure
             figure={showMinusSign ? prefixSign('−', figure, language) : figure}
             unit={getCurrencyUnit(currency, language)}
-            variant={isCompact ? 'title' : 'formAmount'}
+            variant={isCompact ? 'title' : mainVariant}
             color={showMinusSign ? 'negative' : unsignedColor}
             justify={isCompact ? 'flex-end' : 'center'}
           />

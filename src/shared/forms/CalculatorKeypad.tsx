@@ -2,7 +2,7 @@ import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
 import type { FieldPathByValue, FieldValues, PathValue, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Currency } from '@/src/data/records';
 import { useServices } from '@/src/providers/ServicesContext';
@@ -10,6 +10,7 @@ import { useLanguage } from '@/src/stores/language';
 import { defineStyles } from '@/src/theme/defineStyles';
 import { GRID_FONT_SCALE_LIMIT, radii, sizes, spacing } from '@/src/theme/tokens';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { type AmountKey, applyAmountKey } from '../lib/amountEditing';
 import { DECIMAL_SEPARATORS, localizeDigits } from '../lib/digits';
 import { LEFT_TO_RIGHT_LAYOUT } from '../lib/direction';
@@ -32,10 +33,9 @@ const FUNCTION_KEYS: Partial<Record<AmountKey, { icon: IconName; labelKey: Parse
   '+': { icon: 'plus', labelKey: 'common.keypad.add' },
 };
 
-const KEY_INSET = 3;
-
-/** On a shorter window the keys shrink to the minimum touch target, to leave room for the form. */
-const TALL_WINDOW_HEIGHT = 720;
+export const KEY_GAP = 6;
+/** Each key's touch target takes half of the gap. */
+const KEY_INSET = KEY_GAP / 2;
 
 interface CalculatorKeypadProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -52,7 +52,7 @@ export function CalculatorKeypad<Values extends FieldValues, Output>({
 }: CalculatorKeypadProps<Values, Output>): ReactNode {
   const styles = useStyles();
   const { haptics } = useServices();
-  const rowHeight = sizes.touchTarget + (useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 0 : 2 * KEY_INSET);
+  const rowHeight = sizes.touchTarget + (useIsShortWindow() ? 0 : KEY_GAP);
 
   function setText(text: string): void {
     haptics.playFeedback('selection');
@@ -88,6 +88,7 @@ function KeypadKey({ amountKey, onPress, onLongPress }: KeypadKeyProps): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
+  const isShortWindow = useIsShortWindow();
   const functionKey = FUNCTION_KEYS[amountKey];
   const isDecimalPoint = amountKey === '.';
   const labelKey = isDecimalPoint ? 'common.keypad.decimalPoint' : functionKey?.labelKey;
@@ -98,7 +99,11 @@ function KeypadKey({ amountKey, onPress, onLongPress }: KeypadKeyProps): ReactNo
         {functionKey ? (
           <Icon name={functionKey.icon} size={22} color="primary" />
         ) : (
-          <AppText variant="title" maxFontSizeMultiplier={GRID_FONT_SCALE_LIMIT} style={styles.digit}>
+          <AppText
+            variant="title"
+            maxFontSizeMultiplier={GRID_FONT_SCALE_LIMIT}
+            style={[styles.digit, isShortWindow && amountKey === '000' && styles.narrowDigits]}
+          >
             {isDecimalPoint ? DECIMAL_SEPARATORS[language] : localizeDigits(amountKey, language)}
           </AppText>
         )}
@@ -108,7 +113,7 @@ function KeypadKey({ amountKey, onPress, onLongPress }: KeypadKeyProps): ReactNo
 }
 
 const useStyles = defineStyles((colors) => ({
-  keypad: { marginHorizontal: -KEY_INSET, marginTop: -KEY_INSET },
+  keypad: { margin: -KEY_INSET },
   row: { flexDirection: 'row' },
   target: { flex: 1, padding: KEY_INSET },
   key: {
@@ -121,4 +126,5 @@ const useStyles = defineStyles((colors) => ({
   functionKey: { backgroundColor: colors.primaryTint },
   // The font draws its digits above the middle of the line.
   digit: { fontSize: 22, lineHeight: 32, marginTop: spacing.xs },
+  narrowDigits: { fontSize: 18 },
 }));

@@ -1,19 +1,20 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { contentColumn, spacing } from '@/src/theme/tokens';
+import { sizes, spacing } from '@/src/theme/tokens';
 
-import { FooterButtons } from '../layout/FooterButtons';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { Screen } from '../layout/Screen';
 import { ScreenFooter } from '../layout/ScreenFooter';
 import { ScreenHeader } from '../layout/ScreenHeader';
-import { Button } from '../ui/Button';
+import { LEFT_TO_RIGHT_LAYOUT } from '../lib/direction';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { DiscardGuard, type DiscardGuardProps } from './DiscardGuard';
+import { FormButtons, type SecondaryAction } from './FormButtons';
+import { FormScrollView } from './FormScrollView';
 
 /** iOS reports the shortcut bar of an input without a keyboard as a visible keyboard. */
 const MAX_SHORTCUT_BAR_HEIGHT = 100;
@@ -22,10 +23,9 @@ interface FormScreenProps extends PropsWithChildren {
   title: string;
   onSave(): void;
   headerActions?: ReactNode;
-  /** Shown above Save, and hidden while the system keyboard is open. */
+  /** Shown above Save, or beside it in a short window. It is hidden while the system keyboard is open. */
   keypad?: ReactNode;
-  /** Shown beside Save. */
-  secondaryButton?: ReactNode;
+  secondaryAction?: SecondaryAction | null;
 }
 
 /** The frame of every form: Close, scrolling fields, and Save above the keyboard. */
@@ -36,35 +36,41 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSave,
   headerActions,
   keypad,
-  secondaryButton,
+  secondaryAction = null,
   children,
 }: FormScreenProps & DiscardGuardProps<Values, Output>): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible && state.height > MAX_SHORTCUT_BAR_HEIGHT);
-  const [buttonsHeight, setButtonsHeight] = useState(0);
+  const [buttonRowHeight, setButtonRowHeight] = useState<number>(sizes.control);
   const isKeypadVisible = Boolean(keypad) && !isKeyboardVisible;
+  const isBesideKeypad = isKeypadVisible && isShortWindow;
+
+  function measureButtons(event: LayoutChangeEvent): void {
+    // Above the keyboard the buttons always form a row, so the column's height does not count.
+    if (!isBesideKeypad) setButtonRowHeight(event.nativeEvent.layout.height);
+  }
 
   return (
     <Screen>
       <DiscardGuard control={control} actions={actions} />
       <ScreenHeader title={title} navigation="close" actions={headerActions} />
-      <KeyboardAwareScrollView
-        bottomOffset={buttonsHeight + 2 * spacing.xxxl}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-      >
-        <View style={styles.fields}>{children}</View>
-      </KeyboardAwareScrollView>
+      <FormScrollView keyboardOffset={buttonRowHeight + 2 * spacing.xxxl}>{children}</FormScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter isRounded={isKeypadVisible}>
-          {isKeypadVisible && keypad}
-          <View onLayout={(event) => setButtonsHeight(event.nativeEvent.layout.height)}>
-            <FooterButtons secondaryButton={secondaryButton}>
-              <Button label={t('common.save')} isBusy={actions.isWriting} onPress={onSave} />
-            </FooterButtons>
-            {/* Mounts with the form, and again after each write. */}
-            {!actions.isWriting && <DoubleTapGuard />}
+          {/* Mirrored, the row would put Save beside the digits instead of the operators. */}
+          <View style={isBesideKeypad ? [styles.footerRow, LEFT_TO_RIGHT_LAYOUT] : styles.footerColumn}>
+            {isKeypadVisible && <View style={isBesideKeypad && styles.keypadColumn}>{keypad}</View>}
+            <View style={isBesideKeypad && styles.buttonColumn} onLayout={measureButtons}>
+              <FormButtons
+                isColumn={isBesideKeypad}
+                isSaving={actions.isWriting}
+                secondaryAction={secondaryAction}
+                onSave={onSave}
+              />
+              {/* Mounts with the form, and again after each write. */}
+              {!actions.isWriting && <DoubleTapGuard />}
+            </View>
           </View>
         </ScreenFooter>
       </KeyboardStickyView>
@@ -73,6 +79,8 @@ export function FormScreen<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flex: 1 },
-  fields: { ...contentColumn, gap: spacing.md, paddingBottom: spacing.lg },
+  footerColumn: { gap: spacing.md },
+  footerRow: { flexDirection: 'row', gap: spacing.sm },
+  keypadColumn: { flex: 5 },
+  buttonColumn: { flex: 2 },
 });

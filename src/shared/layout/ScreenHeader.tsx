@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { contentColumn, GRID_FONT_SCALE_LIMIT, spacing } from '@/src/theme/tokens';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { AppText } from '../ui/AppText';
 import { RoundButton } from '../ui/RoundButton';
 
@@ -19,8 +20,9 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, navigation = 'back', color = 'text', actions }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsShortWindow() && navigation === 'close';
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCompact && styles.compactHeader]}>
       {navigation !== 'none' && (
         <RoundButton
           icon={navigation === 'back' ? 'arrow-left' : 'close'}
@@ -46,5 +48,6 @@ export function ScreenHeader({ title, navigation = 'back', color = 'text', actio
 
 const styles = StyleSheet.create({
   header: { ...contentColumn, minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  compactHeader: { minHeight: 56 },
   title: { flex: 1 },
 });

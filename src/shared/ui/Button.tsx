@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import type { ColorName } from '@/src/theme/colors';
 import { durations, radii, sizes, spacing } from '@/src/theme/tokens';
+import { getFontScaleLimit } from '@/src/theme/typography';
 import { useColors } from '@/src/theme/useColors';
 
 import { AppText } from './AppText';
@@ -22,6 +23,8 @@ const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground
 };
 
 const PRESSED_SCALE = 0.97;
+/** Three lines of a narrow button's label fit in the height of two keypad rows. */
+const NARROW_FONT_SCALE_LIMIT = 1.2;
 
 interface ButtonProps {
   label: string;
@@ -31,6 +34,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** For a tall button in a narrow column: the label stands under the icon or spinner. */
+  isNarrow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,6 +46,7 @@ export function Button({
   icon,
   isDisabled,
   isBusy,
+  isNarrow = false,
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
@@ -58,9 +64,22 @@ export function Button({
       onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: durations.short }))}
       onPressOut={() => scale.set(withTiming(1, { duration: durations.short }))}
     >
-      <Animated.View style={[styles.button, background && { backgroundColor: colors[background] }, scaleStyle]}>
+      <Animated.View
+        style={[
+          styles.button,
+          isNarrow && styles.narrowButton,
+          background && { backgroundColor: colors[background] },
+          scaleStyle,
+        ]}
+      >
         {isBusy ? <ActivityIndicator color={colors[foreground]} /> : icon && <Icon name={icon} color={foreground} />}
-        <AppText variant="bodyBold" color={foreground} align="center" style={styles.label}>
+        <AppText
+          variant="bodyBold"
+          color={foreground}
+          align="center"
+          maxFontSizeMultiplier={isNarrow ? NARROW_FONT_SCALE_LIMIT : getFontScaleLimit('bodyBold')}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </Animated.View>
@@ -80,5 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
+  narrowButton: { flexDirection: 'column', paddingHorizontal: 6, paddingVertical: 0 },
   label: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ACCOUNT_TYPES, TEXT_LIMITS } from '@/src/data/fields';
+import { CurrencySwitch } from '@/src/features/currencies/components/CurrencySwitch';
 import { CalculatorKeypad } from '@/src/shared/forms/CalculatorKeypad';
 import { DateField } from '@/src/shared/forms/DateField';
 import { FormLoader } from '@/src/shared/forms/FormLoader';
@@ -28,6 +29,7 @@ function AccountForm({ title, source }: { title: string; source: AccountFormSour
   const { t } = useTranslation();
   const { form, actions, currency, saveAccount } = useAccountForm(source);
   const { control } = form;
+  const isCurrencyLocked = source.firstEntryDate !== null;
   const typeOptions = ACCOUNT_TYPES.map((type) => ({ value: type, label: t(`accounts.types.${type}`) }));
 
   return (
@@ -37,6 +39,16 @@ function AccountForm({ title, source }: { title: string; source: AccountFormSour
       actions={actions}
       onSave={saveAccount}
       keypad={<CalculatorKeypad form={form} name="openingAmount" currency={currency} />}
+      headerActions={
+        !isCurrencyLocked && (
+          <Controller
+            control={control}
+            name="currencyCode"
+            rules={{ deps: 'openingAmount' }}
+            render={({ field }) => <CurrencySwitch currency={currency} onChange={field.onChange} />}
+          />
+        )
+      }
     >
       <Controller
         control={control}
@@ -58,7 +70,7 @@ function AccountForm({ title, source }: { title: string; source: AccountFormSour
         maxLength={TEXT_LIMITS.accountName}
         autoFocus={source.account === null}
       />
-      <OpeningBalanceCard control={control} currency={currency} isCurrencyLocked={source.firstEntryDate !== null} />
+      <OpeningBalanceCard control={control} currency={currency} isCurrencyLocked={isCurrencyLocked} />
       <DateField control={control} name="openingDate" label={t('accounts.form.openingDate')} />
     </FormScreen>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Currency } from '@/src/data/records';
-import { CurrencySwitch } from '@/src/features/currencies/components/CurrencySwitch';
 import { AmountField } from '@/src/shared/forms/AmountField';
 import { SectionHeader } from '@/src/shared/layout/SectionHeader';
 import { AppText } from '@/src/shared/ui/AppText';
@@ -21,10 +20,9 @@ interface OpeningBalanceCardProps {
   isCurrencyLocked: boolean;
 }
 
-/** The currency, amount and sign of an opening balance. */
+/** The amount and sign of an opening balance. */
 export function OpeningBalanceCard({ control, currency, isCurrencyLocked }: OpeningBalanceCardProps): ReactNode {
   const { t } = useTranslation();
-  const { field: currencyField } = useController({ control, name: 'currencyCode', rules: { deps: 'openingAmount' } });
   const { field: signField } = useController({ control, name: 'openingSign' });
   const isExchanger = useWatch({ control, name: 'type' }) === 'sarafi';
   const signOptions = BALANCE_SIGNS.map((sign) => ({
@@ -34,10 +32,7 @@ export function OpeningBalanceCard({ control, currency, isCurrencyLocked }: Open
 
   return (
     <Card style={styles.card}>
-      <SectionHeader
-        title={t('accounts.openingBalance')}
-        trailing={!isCurrencyLocked && <CurrencySwitch currency={currency} onChange={currencyField.onChange} />}
-      />
+      <SectionHeader title={t('accounts.openingBalance')} />
       <AmountField
         control={control}
         name="openingAmount"

@@ -6,7 +6,6 @@ import { Notice } from '@/src/shared/feedback/Notice';
 import { FormLoader } from '@/src/shared/forms/FormLoader';
 import { FormScreen } from '@/src/shared/forms/FormScreen';
 import { TextField } from '@/src/shared/forms/TextField';
-import { Button } from '@/src/shared/ui/Button';
 
 import { type CategoryFormSource, useCategoryForm, useCategoryFormSource } from '../hooks/useCategoryForm';
 import { CategoryColorField, CategoryIconField } from './CategoryAppearanceFields';
@@ -46,14 +45,11 @@ function CategoryForm({ title, source, requestId }: CategoryFormProps): ReactNod
       control={control}
       actions={actions}
       onSave={saveCategory}
-      secondaryButton={
-        category && (
-          <Button
-            variant="secondary"
-            label={t(isArchived ? 'common.unarchive' : 'common.archive')}
-            onPress={() => toggleArchived(category.id)}
-          />
-        )
+      secondaryAction={
+        category && {
+          label: t(isArchived ? 'common.unarchive' : 'common.archive'),
+          onPress: () => toggleArchived(category.id),
+        }
       }
     >
       {isArchived && <Notice kind="info" message={t('categories.archiveHint')} />}

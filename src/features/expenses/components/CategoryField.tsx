@@ -7,20 +7,26 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Category } from '@/src/data/records';
 import { FieldMessage } from '@/src/shared/forms/FieldMessage';
 import { useCreationRequest } from '@/src/shared/hooks/useCreationRequest';
+import { useIsShortWindow } from '@/src/shared/hooks/useIsShortWindow';
 import { getCategoryName } from '@/src/shared/lib/recordNames';
 import { Chip } from '@/src/shared/ui/Chip';
 import { ChipGroup } from '@/src/shared/ui/ChipGroup';
 import { useLanguage } from '@/src/stores/language';
-import { spacing } from '@/src/theme/tokens';
+import { MIN_REGULAR_WINDOW_WIDTH, sizes } from '@/src/theme/tokens';
 
 import type { ExpenseFormControl } from '../hooks/useExpenseValues';
 import { getChipCategories } from '../lib/categoryChoices';
 import { CategorySheet } from './CategorySheet';
 
-/** Below this window height fewer chips are shown, so that the fields under them stay above the keypad. */
-const COMPACT_WINDOW_HEIGHT = 780;
-const CHIP_COUNT = 5;
-const COMPACT_CHIP_COUNT = 3;
+/** A small window shows fewer chips, because a third row would push the other fields under the keypad. */
+const CHIP_COUNTS = { regular: 5, short: 4, narrow: 3 };
+
+function useChipCount(): number {
+  const isShortWindow = useIsShortWindow();
+  const { width } = useWindowDimensions();
+  if (width < MIN_REGULAR_WINDOW_WIDTH) return CHIP_COUNTS.narrow;
+  return isShortWindow ? CHIP_COUNTS.short : CHIP_COUNTS.regular;
+}
 
 /** Chips for the first `categories`, and a sheet that lists them all and adds new ones. */
 export function CategoryField({
@@ -35,7 +41,7 @@ export function CategoryField({
   const { field, fieldState } = useController({ control, name: 'categoryId' });
   const requestId = useCreationRequest(field.onChange);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const chipCount = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_CHIP_COUNT : CHIP_COUNT;
+  const chipCount = useChipCount();
 
   function selectCategory(categoryId: string): void {
     setIsSheetOpen(false);
@@ -77,4 +83,4 @@ export function CategoryField({
 }
 
 // The chips' touch targets already add space above and below them.
-const styles = StyleSheet.create({ field: { marginVertical: -spacing.xs } });
+const styles = StyleSheet.create({ field: { marginVertical: (sizes.chip - sizes.touchTarget) / 2 } });

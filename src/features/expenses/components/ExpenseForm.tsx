@@ -12,7 +12,6 @@ import { DateField } from '@/src/shared/forms/DateField';
 import { FormScreen } from '@/src/shared/forms/FormScreen';
 import { TextField } from '@/src/shared/forms/TextField';
 import { Columns } from '@/src/shared/layout/Columns';
-import { Button } from '@/src/shared/ui/Button';
 import { RoundButton } from '@/src/shared/ui/RoundButton';
 import { spacing } from '@/src/theme/tokens';
 
@@ -23,14 +22,19 @@ import { ExpenseNotices } from './ExpenseNotices';
 import { PaymentAccountField } from './PaymentAccountField';
 import { ReceiptsField } from './ReceiptsField';
 
-/** A narrower field takes a row of its own. */
-const MIN_FIELD_WIDTH = 150;
+/** The receipts wrap to their own row before the vendor field gets narrower. */
+const MIN_VENDOR_WIDTH = 150;
 
 export function ExpenseForm({ title, expense, choices, preset }: ExpenseFormOptions & { title: string }): ReactNode {
   const { t } = useTranslation();
   const { form, actions, attachment, currency, ...handlers } = useExpenseForm({ expense, choices, preset });
   const { control } = form;
   const currencySwitch = <CurrencySwitch currency={currency} onChange={handlers.changeCurrency} />;
+  const addAnotherAction = {
+    label: t('expenses.saveAndAddAnother'),
+    isDisabled: attachment.isAttaching,
+    onPress: handlers.saveAndAddAnother,
+  };
 
   return (
     <FormScreen
@@ -52,16 +56,7 @@ export function ExpenseForm({ title, expense, choices, preset }: ExpenseFormOpti
           currencySwitch
         )
       }
-      secondaryButton={
-        !expense && (
-          <Button
-            label={t('expenses.saveAndAddAnother')}
-            variant="secondary"
-            isDisabled={attachment.isAttaching}
-            onPress={handlers.saveAndAddAnother}
-          />
-        )
-      }
+      secondaryAction={expense ? null : addAnotherAction}
     >
       <View>
         {expense && <View style={styles.currencySwitch}>{currencySwitch}</View>}
@@ -69,7 +64,7 @@ export function ExpenseForm({ title, expense, choices, preset }: ExpenseFormOpti
       </View>
       <ExpenseNotices control={control} currency={currency} accounts={choices.accounts} expense={expense} />
       <CategoryField control={control} categories={choices.categories} />
-      <Columns minWidth={MIN_FIELD_WIDTH}>
+      <Columns>
         <PaymentAccountField control={control} currency={currency} accounts={choices.accounts} />
         <DateField control={control} name="date" label={t('common.date')} isCompact />
       </Columns>
@@ -99,5 +94,5 @@ export function ExpenseForm({ title, expense, choices, preset }: ExpenseFormOpti
 const styles = StyleSheet.create({
   currencySwitch: { alignItems: 'center' },
   vendorRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  vendor: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
+  vendor: { flexGrow: 1, flexBasis: MIN_VENDOR_WIDTH },
 });

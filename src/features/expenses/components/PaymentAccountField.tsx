@@ -29,6 +29,7 @@ export function PaymentAccountField({ control, currency, accounts }: PaymentBind
         label={t('expenses.payment.label')}
         icon="wallet-outline"
         valueText={account?.name ?? noAccountOption.title}
+        isCompact
         onPress={() => setIsSheetOpen(true)}
       />
       <OptionSheet

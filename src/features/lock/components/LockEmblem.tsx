@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '@/src/shared/hooks/useIsShortWindow';
 import { AppLogo } from '@/src/shared/ui/AppLogo';
 import { StarPattern } from '@/src/shared/ui/StarPattern';
-
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
 
 const PATTERN_SCALE = 5;
 

@@ -2,12 +2,12 @@ import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useS
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/src/providers/ServicesContext';
+import { useIsShortWindow } from '@/src/shared/hooks/useIsShortWindow';
 import { AppText } from '@/src/shared/ui/AppText';
 import { GRID_FONT_SCALE_LIMIT, spacing } from '@/src/theme/tokens';
 import { textStyles } from '@/src/theme/typography';
 
 import type { BiometricUnlock } from '../hooks/useBiometricUnlock';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { normalizePasscode, PASSCODE_LENGTH } from '../lib/passcode';
 import { LockEmblem } from './LockEmblem';
 import { PasscodeField } from './PasscodeField';

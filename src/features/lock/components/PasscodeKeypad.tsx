@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useServices } from '@/src/providers/ServicesContext';
+import { useIsShortWindow } from '@/src/shared/hooks/useIsShortWindow';
 import { localizeDigits } from '@/src/shared/lib/digits';
 import { LEFT_TO_RIGHT_LAYOUT } from '@/src/shared/lib/direction';
 import { AppText } from '@/src/shared/ui/AppText';
@@ -13,7 +14,6 @@ import { defineStyles } from '@/src/theme/defineStyles';
 import { GRID_FONT_SCALE_LIMIT, radii, spacing } from '@/src/theme/tokens';
 
 import type { BiometricUnlock } from '../hooks/useBiometricUnlock';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { BIOMETRIC_ICONS } from '../lib/biometricIcons';
 
 const DIGIT_ROWS = ['123', '456', '789'];
