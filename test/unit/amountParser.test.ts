@@ -26,6 +26,18 @@ test.each(['500 afn', 'AFN 500', '؋ ۵۰۰', '500 Afs', '۵۰۰ افغاني'])
   expect(parseAmount(text, AFN)).toEqual({ isValid: true, amount: 500_00 });
 });
 
+test.each(['Afs.50', 'Af. 50', '50 Afs.'])('reads the point in %s as part of the abbreviated unit', (text) => {
+  expect(parseAmount(text, AFN)).toEqual({ isValid: true, amount: 50_00 });
+});
+
+test.each(['$.50', 'USD .50'])('reads the point in %s as the decimal point', (text) => {
+  expect(parseAmount(text, getFormat('USD', 2))).toEqual({ isValid: true, amount: 50 });
+});
+
+test('ignores a unit that was saved with Arabic letters', () => {
+  expect(parseAmount('500 ريال', { decimals: 0, units: ['ريال'] })).toEqual({ isValid: true, amount: 500 });
+});
+
 test.each([
   ['1800×4', 7_200_00],
   ['100+20×3', 160_00],

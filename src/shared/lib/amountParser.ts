@@ -30,8 +30,23 @@ class AmountRefusalError extends Error {
   }
 }
 
+/** Returns `text` in lower case, with ASCII digits, Dari letters, single spaces and no format character. */
+function normalizeCharacters(text: string): string {
+  return convertToAsciiDigits(text)
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .replaceAll('ي', 'ی')
+    .replaceAll('ك', 'ک')
+    .toLowerCase()
+    .trim();
+}
+
 function removeUnit(text: string, units: readonly string[]): string {
-  const unitsByLength = units.map((unit) => unit.toLowerCase()).sort((left, right) => right.length - left.length);
+  const unitsByLength = units
+    .map(normalizeCharacters)
+    // A point after a letter ends an abbreviation: `Afs.50` is fifty, whereas `$.50` is a half.
+    .flatMap((unit) => (/\p{L}$/u.test(unit) ? [unit, `${unit}.`] : [unit]))
+    .sort((left, right) => right.length - left.length);
   for (const unit of unitsByLength) {
     if (text.startsWith(unit)) return text.slice(unit.length);
     if (text.endsWith(unit)) return text.slice(0, -unit.length);
@@ -39,15 +54,13 @@ function removeUnit(text: string, units: readonly string[]): string {
   return text;
 }
 
-/** Returns `text` with ASCII digits, the keypad's operators, single spaces, and no unit or format character. */
+/** Returns `text` with normalized characters, the keypad's decimal point and operators, and no unit. */
 function normalizeText(text: string, units: readonly string[]): string {
-  const normalized = convertToAsciiDigits(text)
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .replaceAll('ي', 'ی')
-    .replaceAll('ك', 'ک')
-    .toLowerCase();
-  return removeUnit(normalized.trim(), units).replaceAll('٫', '.').replace(/[-–]/g, '−').replaceAll('*', '×').trim();
+  return removeUnit(normalizeCharacters(text), units)
+    .replaceAll('٫', '.')
+    .replace(/[-–]/g, '−')
+    .replaceAll('*', '×')
+    .trim();
 }
 
 /** Returns one typed number as an ungrouped decimal. Groups are thousands (1,234,567) or lakh (12,34,567). */
