@@ -80,6 +80,19 @@ test.each([
   expect(screen.getByRole('button', { name: expectedPeriod })).toBeOnTheScreen();
 });
 
+test.each([
+  ['Category', /General34%100.*Rent33%100.*Stock33%100/],
+  ['Vendor', /Baker34%100.*Landlord33%100Without a vendor · 33%100/],
+])('makes the shares of the %s breakdown add up to 100', async (grouping, expectedText) => {
+  const { services, addCategory, addVendor, addExpense } = await createTestBooks();
+  await addExpense();
+  await addExpense({ categoryId: await addCategory('Rent'), vendorId: await addVendor('Landlord') });
+  await addExpense({ categoryId: await addCategory('Stock'), vendorId: await addVendor('Baker') });
+  await launchApp(services, '/reports');
+  await pressControl(grouping, 'radio');
+  expect(screen.root).toHaveTextContent(expectedText);
+});
+
 test('lists the vendors after the twentieth on request', async () => {
   const books = await createTestBooks();
   for (const name of createRowLabels(21)) await books.addExpense({ vendorId: await books.addVendor(name) });

@@ -44,6 +44,14 @@ test("acceptance: expenses in two categories are two segments that sum to the mo
   expect(screen.getByRole('button', { name: 'Rent' })).toHaveTextContent(/75%750$/);
 });
 
+test("makes the shares of a month's categories add up to 100", async () => {
+  const { services, addCategory, addExpense } = await createTestBooks();
+  await addExpense({ amount: 500_00 });
+  await addExpense({ amount: 300_00, categoryId: await addCategory('Rent') });
+  await launchApp(services);
+  expect(screen.root).toHaveTextContent(/General63%500.*Rent37%300/);
+});
+
 test('gives each of the last six months a text equivalent', async () => {
   await launchWithSpending();
   expect(getBarLabels()).toEqual([

@@ -43,14 +43,17 @@ export interface VendorSpending extends ExpenseTotal {
   vendor: Vendor;
 }
 
+interface SpendingWithoutVendor extends ExpenseTotal {
+  vendor: null;
+}
+
 export interface Report {
   currency: Currency;
   range: DateRange | null;
   cashFlow: CashFlow;
   spending: Spending;
-  /** The vendors that have expenses, largest total first. */
-  vendors: VendorSpending[];
-  spendingWithoutVendor: ExpenseTotal | null;
+  /** The vendors that have expenses, largest total first, and then any expenses without one. */
+  spendingByVendor: (VendorSpending | SpendingWithoutVendor)[];
   /** Every account opened by the end of `range`, with the archived ones last. */
   accounts: AccountMovement[];
 }
@@ -103,10 +106,10 @@ async function selectVendorSpending(
     .sort((left, right) => right.total - left.total);
 }
 
-function getSpendingWithoutVendor(spending: Spending, vendorSpending: VendorSpending[]): ExpenseTotal | null {
+function appendSpendingWithoutVendor(vendorSpending: VendorSpending[], spending: Spending): Report['spendingByVendor'] {
   const total = vendorSpending.reduce((remainder, row) => remainder - row.total, spending.total);
   const expenseCount = vendorSpending.reduce((remainder, row) => remainder - row.expenseCount, spending.expenseCount);
-  return expenseCount > 0 ? { total, expenseCount } : null;
+  return expenseCount > 0 ? [...vendorSpending, { vendor: null, total, expenseCount }] : vendorSpending;
 }
 
 function buildCashFlow(movements: AccountMovement[], spending: Spending, range: DateRange | null): CashFlow {
@@ -144,8 +147,7 @@ export function getReport(database: Database, currencyCode: string, range: DateR
       range,
       cashFlow: buildCashFlow(movements, spending, range),
       spending,
-      vendors: vendorSpending,
-      spendingWithoutVendor: getSpendingWithoutVendor(spending, vendorSpending),
+      spendingByVendor: appendSpendingWithoutVendor(vendorSpending, spending),
       accounts: movements,
     };
   });

@@ -2,6 +2,7 @@ export const reports = {
   title: 'Reports',
   choosePeriod: 'Choose a period',
   currencyLabel: '{{name, isolate}} ({{code}})',
+  underOnePercent: '<1%',
   figures: {
     openingBalance: 'Opening balance',
     deposits: 'Deposits',

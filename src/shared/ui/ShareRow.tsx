@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Currency } from '@/src/data/records';
@@ -6,7 +7,7 @@ import { useLanguage } from '@/src/stores/language';
 import { defineStyles } from '@/src/theme/defineStyles';
 import { radii, sizes, spacing } from '@/src/theme/tokens';
 
-import { formatPercentage } from '../lib/digits';
+import { formatShare } from '../lib/percentages';
 import { AppText } from './AppText';
 import { Money } from './Money';
 import { Touchable } from './Touchable';
@@ -18,19 +19,19 @@ export interface ShareRowProps {
   name: string;
   leading: ReactNode;
   amount: number;
-  /** The positive total of which `amount` is a share. */
-  total: number;
+  /** The share of `amount` in its breakdown, from `addPercentages`. */
+  percentage: number;
   currency: Currency;
   hexColor: string;
   onPress(): void;
 }
 
 /** One line of a spending breakdown: name, percentage, amount and a bar. */
-export function ShareRow({ name, leading, amount, total, currency, hexColor, onPress }: ShareRowProps): ReactNode {
+export function ShareRow({ name, leading, amount, percentage, currency, hexColor, onPress }: ShareRowProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
   const { fontScale } = useWindowDimensions();
-  const ratio = amount / total;
   return (
     <Touchable style={styles.row} onPress={() => onPress()}>
       {leading}
@@ -41,13 +42,13 @@ export function ShareRow({ name, leading, amount, total, currency, hexColor, onP
               {name}
             </AppText>
             <AppText variant="caption" color="secondaryText">
-              {formatPercentage(ratio, language)}
+              {formatShare(percentage, language, t)}
             </AppText>
           </View>
           <Money amount={amount} currency={currency} showUnit={false} />
         </View>
         <View style={styles.track}>
-          <View style={[styles.bar, { width: `${ratio * 100}%`, backgroundColor: hexColor }]} />
+          <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: hexColor }]} />
         </View>
       </View>
     </Touchable>

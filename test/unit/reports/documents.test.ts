@@ -162,6 +162,14 @@ test('the summary has the column, then spending by category and by vendor, then 
   ]);
 });
 
+test("the shares of a document's table add up to its total of 100%", async () => {
+  const { addCategory, addExpense, renderExpenses } = await createPrintableBooks();
+  for (const name of ['Rent', 'Stock', 'Wages']) await addExpense({ categoryId: await addCategory(name) });
+  await addExpense({ amount: 1 });
+  const categoryRows = parseTableRows(await renderExpenses()).slice(-5);
+  expect(categoryRows.map(([, , share]) => share)).toEqual(['34%', '33%', '33%', '&lt;1%', '100%']);
+});
+
 describe('in Dari', () => {
   async function renderDariDocuments() {
     const books = await createPrintableBooks('fa');

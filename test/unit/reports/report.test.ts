@@ -62,7 +62,7 @@ test('totals the spending of each vendor in the currency and period, largest fir
   await addExpense({ amount: 900, vendorId: bakerId, currencyCode: 'USD' });
   await addExpense({ amount: 900, vendorId: bakerId, date: '2026-12-31' });
   await addExpense({ amount: 500, vendorId: landlordId });
-  expect((await getJanuaryReport()).vendors).toMatchObject([
+  expect((await getJanuaryReport()).spendingByVendor).toMatchObject([
     { vendor: { name: 'Landlord' }, total: 500 },
     { vendor: { name: 'Baker' }, total: 30 },
   ]);
@@ -72,7 +72,7 @@ test('totals the spending that has no vendor', async () => {
   const { addVendor, addExpense, getJanuaryReport } = await createBooksWithAccount();
   await addExpense({ amount: 10, vendorId: await addVendor('Baker') });
   await addExpense({ amount: 70 });
-  expect((await getJanuaryReport()).spendingWithoutVendor).toEqual({ total: 70, expenseCount: 1 });
+  expect((await getJanuaryReport()).spendingByVendor.at(-1)).toEqual({ vendor: null, total: 70, expenseCount: 1 });
 });
 
 test.each([JANUARY, null])('neither scans nor sorts entries or expenses for the range %j', async (range) => {

@@ -6,7 +6,7 @@ import { IconTile } from '@/src/shared/ui/IconTile';
 import { ShareRow, type ShareRowProps } from '@/src/shared/ui/ShareRow';
 import { useLanguage } from '@/src/stores/language';
 
-interface CategoryShareRowProps extends Pick<ShareRowProps, 'amount' | 'total' | 'currency' | 'onPress'> {
+interface CategoryShareRowProps extends Pick<ShareRowProps, 'amount' | 'percentage' | 'currency' | 'onPress'> {
   category: Category;
 }
 

@@ -8,6 +8,7 @@ import type { MonthSpending } from '@/src/data/repositories/spending';
 import { CategoryShareRow } from '@/src/features/categories/components/CategoryShareRow';
 import { getMonthRange } from '@/src/shared/lib/calendar';
 import { getMonthName } from '@/src/shared/lib/dateNames';
+import { addPercentages } from '@/src/shared/lib/percentages';
 import { AppText } from '@/src/shared/ui/AppText';
 import { Button } from '@/src/shared/ui/Button';
 import { useLanguage } from '@/src/stores/language';
@@ -20,7 +21,8 @@ export function MonthBreakdown({ currency, spending }: { currency: Currency; spe
   const { t } = useTranslation();
   const language = useLanguage();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { month, categories } = spending;
+  const { month } = spending;
+  const categories = addPercentages(spending.categories);
   const visibleCategories = isExpanded ? categories : categories.slice(0, COLLAPSED_ROW_COUNT);
 
   function openJournal(categoryId: string): void {
@@ -39,12 +41,12 @@ export function MonthBreakdown({ currency, spending }: { currency: Currency; spe
   }
   return (
     <View>
-      {visibleCategories.map(({ category, total }) => (
+      {visibleCategories.map(({ category, total, percentage }) => (
         <CategoryShareRow
           key={category.id}
           category={category}
           amount={total}
-          total={spending.total}
+          percentage={percentage}
           currency={currency}
           onPress={() => openJournal(category.id)}
         />

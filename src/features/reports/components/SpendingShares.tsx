@@ -6,10 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Report } from '@/src/data/repositories/report';
 import { CategoryShareRow } from '@/src/features/categories/components/CategoryShareRow';
 import { VendorAvatar } from '@/src/features/vendors/components/VendorAvatar';
+import { joinCaptionParts } from '@/src/shared/lib/direction';
+import { addPercentages, formatShare } from '@/src/shared/lib/percentages';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { Money } from '@/src/shared/ui/Money';
 import { ShareRow } from '@/src/shared/ui/ShareRow';
+import { useLanguage } from '@/src/stores/language';
 import { CATEGORY_COLORS } from '@/src/theme/categoryColors';
 import { spacing } from '@/src/theme/tokens';
 
@@ -29,12 +32,12 @@ export function CategoryShares({ report }: { report: Report }): ReactNode {
   const { spending, currency } = report;
   return (
     <Card style={styles.card}>
-      {spending.categories.map(({ category, total }) => (
+      {addPercentages(spending.categories).map(({ category, total, percentage }) => (
         <CategoryShareRow
           key={category.id}
           category={category}
           amount={total}
-          total={spending.total}
+          percentage={percentage}
           currency={currency}
           onPress={() => openJournal(report, { categoryId: category.id })}
         />
@@ -45,18 +48,22 @@ export function CategoryShares({ report }: { report: Report }): ReactNode {
 
 export function VendorShares({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { vendors, spendingWithoutVendor, spending, currency } = report;
+  const { currency } = report;
+  const shares = addPercentages(report.spendingByVendor);
+  const vendors = shares.filter((share) => share.vendor !== null);
+  const shareWithoutVendor = shares.find((share) => share.vendor === null);
   const visibleVendors = isExpanded ? vendors : vendors.slice(0, INITIAL_VENDOR_COUNT);
   return (
     <Card style={styles.card}>
-      {visibleVendors.map(({ vendor, total }) => (
+      {visibleVendors.map(({ vendor, total, percentage }) => (
         <ShareRow
           key={vendor.id}
           name={vendor.name}
           leading={<VendorAvatar vendor={vendor} />}
           amount={total}
-          total={spending.total}
+          percentage={percentage}
           currency={currency}
           hexColor={CATEGORY_COLORS.green}
           onPress={() => openJournal(report, { vendorId: vendor.id })}
@@ -69,10 +76,15 @@ export function VendorShares({ report }: { report: Report }): ReactNode {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {spendingWithoutVendor && (
+      {shareWithoutVendor && (
         <View style={styles.remainder}>
-          <AmountRow label={t('reports.summary.withoutVendor')}>
-            <Money amount={spendingWithoutVendor.total} currency={currency} showUnit={false} />
+          <AmountRow
+            label={joinCaptionParts(
+              [t('reports.summary.withoutVendor'), formatShare(shareWithoutVendor.percentage, language, t)],
+              language,
+            )}
+          >
+            <Money amount={shareWithoutVendor.total} currency={currency} showUnit={false} />
           </AmountRow>
         </View>
       )}

@@ -1,7 +1,8 @@
 import type { ExpenseTotal, Spending } from '@/src/data/repositories/spending';
 import type { DateLabelContext } from '@/src/shared/lib/dateFormat';
-import { formatDecimal, formatPercentage } from '@/src/shared/lib/digits';
+import { formatDecimal } from '@/src/shared/lib/digits';
 import { isolateText } from '@/src/shared/lib/direction';
+import { addPercentages, formatShare } from '@/src/shared/lib/percentages';
 import { getCategoryName } from '@/src/shared/lib/recordNames';
 
 import type { DocumentTable, TableRow } from './pdf/pdfDocument';
@@ -23,10 +24,10 @@ export function buildSpendingTable(
   { title, nameHeading, groups, spending }: SpendingBreakdown,
   { language, t }: DateLabelContext,
 ): DocumentTable {
-  const buildCells = (name: string, { expenseCount, total }: ExpenseTotal): TableRow['cells'] => [
+  const buildCells = (name: string, { expenseCount, total }: ExpenseTotal, percentage: number): TableRow['cells'] => [
     isolateText(name, language),
     formatDecimal(expenseCount, language),
-    formatPercentage(total / spending.total, language),
+    formatShare(percentage, language, t),
     total,
   ];
   return {
@@ -38,8 +39,8 @@ export function buildSpendingTable(
       { heading: t('common.amount'), type: 'figure' },
     ],
     rows: [
-      ...groups.map((group) => ({ cells: buildCells(group.name, group) })),
-      { variant: 'total', cells: buildCells(t('reports.figures.total'), spending) },
+      ...addPercentages(groups).map((group) => ({ cells: buildCells(group.name, group, group.percentage) })),
+      { variant: 'total', cells: buildCells(t('reports.figures.total'), spending, 100) },
     ],
   };
 }

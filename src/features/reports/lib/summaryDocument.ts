@@ -33,13 +33,12 @@ function buildCashFlowTable({ cashFlow }: Report, { t }: DocumentContext): Docum
   };
 }
 
-function buildVendorTable(
-  { vendors, spendingWithoutVendor, spending }: Report,
-  context: DocumentContext,
-): DocumentTable {
+function buildVendorTable({ spendingByVendor, spending }: Report, context: DocumentContext): DocumentTable {
   const { t } = context;
-  const groups = vendors.map(({ vendor, ...totals }) => ({ name: vendor.name, ...totals }));
-  if (spendingWithoutVendor) groups.push({ name: t('reports.summary.withoutVendor'), ...spendingWithoutVendor });
+  const groups = spendingByVendor.map(({ vendor, ...totals }) => ({
+    name: vendor?.name ?? t('reports.summary.withoutVendor'),
+    ...totals,
+  }));
   return buildSpendingTable(
     { title: t('reports.summary.byVendor'), nameHeading: t('reports.columns.vendor'), groups, spending },
     context,
