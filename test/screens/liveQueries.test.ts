@@ -7,7 +7,7 @@ import { fillField, launchApp, pressControl } from '../support/app';
 import { createTestBooks } from '../support/books';
 
 /** Only the Dashboard totals spending by category. */
-const DASHBOARD_STATEMENT = expect.stringContaining('group by "expenses"."category_id"');
+const DASHBOARD_STATEMENT = expect.stringContaining('"expenses"."category_id" = "categories"."id"');
 
 /** Saves a deposit while an account covers the Dashboard. The returned list keeps recording statements. */
 async function saveAboveDashboard() {

@@ -1,5 +1,5 @@
 import { setCategoryArchived } from '@/src/data/repositories/categories';
-import { getMonthlySpending, getSpending } from '@/src/data/repositories/spending';
+import { countExpenses, getMonthlySpending, getSpending } from '@/src/data/repositories/spending';
 import type { Calendar, CalendarMonth } from '@/src/shared/lib/calendar';
 
 import { createTestBooks, JANUARY } from '../support/books';
@@ -80,6 +80,13 @@ describe('getMonthlySpending', () => {
   });
 });
 
+test('countExpenses counts one currency, with both boundary days', async () => {
+  const { database, addExpense } = await createTestBooks();
+  for (const date of ['2026-12-31', JANUARY.start, JANUARY.end, '2027-02-01']) await addExpense({ date });
+  await addExpense({ currencyCode: 'USD' });
+  expect(await countExpenses(database, 'AFN', JANUARY)).toBe(2);
+});
+
 describe('query plans', () => {
   const CATEGORY_SEARCH = 'COVERING INDEX expenses_by_category (category_id=? AND currency_code=?';
 
@@ -91,6 +98,12 @@ describe('query plans', () => {
     const plan = await getQueryPlan(services, () => getSpending(database, 'AFN', range));
     expect(plan).toContain(expectedStep);
     expect(plan).not.toContain('TEMP B-TREE');
+  });
+
+  test('countExpenses reads one range of an index', async () => {
+    const { services, database } = await createTestBooks();
+    const plan = await getQueryPlan(services, () => countExpenses(database, 'AFN', JANUARY));
+    expect(plan).toContain('COVERING INDEX expenses_by_date (currency_code=? AND date>? AND date<?)');
   });
 
   test('getMonthlySpending reads each month category by category, without a sort', async () => {

@@ -7,6 +7,7 @@ import { checkSafeAmount, sumAmounts } from '@/src/shared/lib/money';
 import type { Database, Orm } from '../database';
 import { buildAmountSum, getInsertionOrder, hasRows, isInRange } from '../expressions';
 import type { Category } from '../records';
+import { requireRow } from '../ruleError';
 import { categories, expenses } from '../schema';
 import { selectCategories } from './categories';
 
@@ -106,6 +107,13 @@ export async function getMonthlySpending(
       categories: rankByTotal(categoryTotals),
     };
   });
+}
+
+export async function countExpenses(database: Database, currencyCode: string, range: DateRange): Promise<number> {
+  const rows = await database.read((orm) =>
+    orm.select({ expenseCount: count() }).from(expenses).where(isInPeriod(currencyCode, range)),
+  );
+  return requireRow(rows, `currencyCode=${currencyCode}`).expenseCount;
 }
 
 export function hasExpenses(database: Database): Promise<boolean> {

@@ -22,7 +22,7 @@ export function MonthTotals({ histories }: { histories: SpendingHistory[] }): Re
     <>
       <SectionHeader title={t('dashboard.spentThisMonth')} />
       <View role="group" aria-label={t('dashboard.spentThisMonth')} style={styles.grid}>
-        {histories.map(({ currency, thisMonth }) => (
+        {histories.map(({ currency, months, currentMonthExpenseCount }) => (
           <Touchable
             key={currency.code}
             style={styles.cell}
@@ -34,9 +34,9 @@ export function MonthTotals({ histories }: { histories: SpendingHistory[] }): Re
             }
           >
             <Card>
-              <Money amount={thisMonth.total} currency={currency} variant="heading" />
+              <Money amount={months.at(-1)?.total ?? 0} currency={currency} variant="heading" />
               <AppText variant="caption" color="secondaryText">
-                {t('common.expenseCount', { count: thisMonth.expenseCount })}
+                {t('common.expenseCount', { count: currentMonthExpenseCount })}
               </AppText>
             </Card>
           </Touchable>

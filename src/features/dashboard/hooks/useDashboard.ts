@@ -4,13 +4,7 @@ import type { Database } from '@/src/data/database';
 import type { Currency } from '@/src/data/records';
 import { type AccountWithBalance, listAccounts } from '@/src/data/repositories/accounts';
 import { listCurrencies } from '@/src/data/repositories/currencies';
-import {
-  type ExpenseTotal,
-  getMonthlySpending,
-  getSpending,
-  hasExpenses,
-  type MonthSpending,
-} from '@/src/data/repositories/spending';
+import { countExpenses, getMonthlySpending, hasExpenses, type MonthSpending } from '@/src/data/repositories/spending';
 import { useLiveQuery } from '@/src/providers/queries';
 import { useCurrentMonth } from '@/src/shared/hooks/useDateContext';
 import { addMonths, type CalendarMonth, getMonthRange } from '@/src/shared/lib/calendar';
@@ -23,7 +17,7 @@ export interface SpendingHistory {
   currency: Currency;
   /** Oldest first, ending with the current month. */
   months: MonthSpending[];
-  thisMonth: ExpenseTotal;
+  currentMonthExpenseCount: number;
 }
 
 export interface DashboardData {
@@ -44,7 +38,7 @@ async function readSpendingHistory(
   return {
     currency,
     months: await getMonthlySpending(database, currency.code, chartMonths),
-    thisMonth: await getSpending(database, currency.code, getMonthRange(currentMonth)),
+    currentMonthExpenseCount: await countExpenses(database, currency.code, getMonthRange(currentMonth)),
   };
 }
 
