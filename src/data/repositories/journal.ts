@@ -119,12 +119,12 @@ export function getJournalPage(
   });
 }
 
-/** Returns what one part of the expense PDF shows, from one consistent read. By default it has every row. */
+/** Returns what one part of the expense PDF shows, from one consistent read. */
 export function getJournalExport(
   database: Database,
   filter: ExpenseFilter,
   language: Language,
-  { offset = 0, limit }: Partial<RowWindow> = {},
+  { offset, limit }: RowWindow,
 ): Promise<JournalExport> {
   return database.read(async (orm) => {
     const summary = await selectJournalSummary(orm, filter, language);
@@ -137,7 +137,7 @@ export function getJournalExport(
       .leftJoin(vendors, eq(vendors.id, expenses.vendorId))
       .where(condition)
       .orderBy(...OLDEST_FIRST)
-      .limit(limit ?? summary.expenseCount)
+      .limit(limit)
       .offset(offset);
     return {
       currency,

@@ -6,6 +6,7 @@ import { getJournalExport } from '@/src/data/repositories/journal';
 import { getLedgerPage } from '@/src/data/repositories/ledger';
 import { getSettings, updateSettings } from '@/src/data/repositories/settings';
 import { replaceBooks } from '@/src/data/repositories/snapshot';
+import { getRowWindow } from '@/src/features/reports/lib/parts';
 
 import { createFakeServices } from '../../fakes/services';
 import {
@@ -32,7 +33,7 @@ async function readViews({ database }: TestBooks, searchQueries: string[]) {
   const accounts = await listAccounts(database);
   const filter = { currencyCode: 'AFN', range: null, categoryId: null, vendorId: null };
   const searchJournal = async (searchQuery: string) =>
-    (await getJournalExport(database, { ...filter, searchQuery }, 'en')).rows;
+    (await getJournalExport(database, { ...filter, searchQuery }, 'en', getRowWindow(1))).rows;
   return {
     accounts,
     ledgers: await Promise.all(accounts.map((account) => getLedgerPage(database, account.id, null))),

@@ -13,6 +13,7 @@ import {
 } from '@/src/data/repositories/journalSummary';
 import { createEmptyFilter } from '@/src/features/journals/lib/emptyFilter';
 import { buildFilterParams, parseFilterParams } from '@/src/features/journals/lib/filterParams';
+import { getRowWindow } from '@/src/features/reports/lib/parts';
 
 import { createTestBooks, type TestBooks } from '../../support/books';
 
@@ -126,7 +127,7 @@ describe('any combination of filters', () => {
   test('exports the matches oldest first, with their total', () =>
     checkFilters(async (filter) => {
       const matches = model.findMatches(filter);
-      const { rows, spending } = await getJournalExport(model.books.database, filter, 'en');
+      const { rows, spending } = await getJournalExport(model.books.database, filter, 'en', getRowWindow(1));
       expect(rows.map(({ id }) => id)).toEqual(matches.map(({ id }) => id));
       expect(spending.total).toBe(getTotal(matches));
     }));
@@ -182,7 +183,8 @@ test('exports the names of the filter and of each row', async () => {
   const books = await createTestBooks();
   const references = { categoryId: await books.addCategory('Stock'), vendorId: await books.addVendor('Karim') };
   await books.addExpense(references);
-  expect(await getJournalExport(books.database, { ...createEmptyFilter('AFN'), ...references }, 'en')).toMatchObject({
+  const filter = { ...createEmptyFilter('AFN'), ...references };
+  expect(await getJournalExport(books.database, filter, 'en', getRowWindow(1))).toMatchObject({
     category: { name: 'Stock' },
     vendor: { name: 'Karim' },
     rows: [{ category: { name: 'Stock' }, vendorName: 'Karim' }],

@@ -3,6 +3,7 @@ import { updateExpense } from '@/src/data/repositories/expenses';
 import { type ExpenseFilter, getJournalExport } from '@/src/data/repositories/journal';
 import { setVendorArchived, updateVendor } from '@/src/data/repositories/vendors';
 import { createEmptyFilter } from '@/src/features/journals/lib/emptyFilter';
+import { getRowWindow } from '@/src/features/reports/lib/parts';
 import type { Language } from '@/src/shared/lib/language';
 import { matchesSearch } from '@/src/shared/lib/searchText';
 
@@ -21,7 +22,7 @@ async function addDescriptions(...descriptions: string[]) {
 
 async function searchJournal(searchQuery: string, overrides: Partial<ExpenseFilter> = {}, language: Language = 'en') {
   const filter = { ...createEmptyFilter('AFN'), searchQuery, ...overrides };
-  const { rows, correctedQuery } = await getJournalExport(books.database, filter, language);
+  const { rows, correctedQuery } = await getJournalExport(books.database, filter, language, getRowWindow(1));
   return { descriptions: rows.map((row) => row.description), correctedQuery };
 }
 
