@@ -121,6 +121,27 @@ describe('header', () => {
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Accounts', '5,000'],
+    ['Journals', '777'],
+  ])('hides the amounts on the %s tab too', async (tabName, figure) => {
+    const { services, addExpense } = await createShopBooks();
+    await addExpense({ amount: 777_00 });
+    await launchApp(services);
+    await pressControl('Hide amounts');
+    await pressControl(tabName, 'tab');
+    expect(screen.getAllByText('••••')).not.toHaveLength(0);
+    expect(screen.queryByText(figure)).toBeNull();
+  });
+
+  test('hides no amount of an opened account', async () => {
+    await launchApp((await createShopBooks()).services);
+    await pressControl('Hide amounts');
+    await pressControl('Azizi');
+    expect(screen.getAllByText('5,000')).not.toHaveLength(0);
+    expect(screen.queryByText('••••')).toBeNull();
+  });
+
   test('keeps amounts hidden after a restart, until they are shown again', async () => {
     const { services } = await createShopBooks();
     await launchApp(services);

@@ -1,4 +1,5 @@
-import { setAccountArchived } from '@/src/data/repositories/accounts';
+import { getAccount, setAccountArchived, updateAccount } from '@/src/data/repositories/accounts';
+import { getPlainEntry, updateEntry } from '@/src/data/repositories/entries';
 import { getReport } from '@/src/data/repositories/report';
 
 import { createTestBooks, JANUARY } from '../../support/books';
@@ -46,6 +47,15 @@ test('leaves out an account that was opened after the period', async () => {
   const { addAccount, getJanuaryReport } = await createBooksWithAccount();
   await addAccount({ name: 'Bank', openingBalance: 250, openingDate: '2027-02-01' });
   expect((await getJanuaryReport()).accounts.map(({ account }) => account.name)).toEqual(['Shop till']);
+});
+
+test('leaves an account out again once a mistaken entry date and then its opening date are corrected', async () => {
+  const { database, addAccount, addEntry, getJanuaryReport } = await createBooksWithAccount();
+  const bankId = await addAccount({ name: 'Bank', openingBalance: 250, openingDate: '2027-02-01' });
+  const entryId = await addEntry(bankId, 40, { date: '2027-01-03' });
+  await updateEntry(database, entryId, { ...(await getPlainEntry(database, entryId)), date: '2027-02-03' });
+  await updateAccount(database, bankId, { ...(await getAccount(database, bankId)), openingDate: '2027-02-01' });
+  expect((await getJanuaryReport()).cashFlow.closingBalance).toBe(1_000);
 });
 
 test('states the part of the opening balance that a new account brought', async () => {
