@@ -38,9 +38,9 @@ describe('for any totals', () => {
 
 test.each<[number, Language, string]>([
   [29, 'en', '29%'],
-  [29, 'fa', '۲۹٪'],
+  [29, 'fa', '\u200e۲۹٪'],
   [0, 'en', '<1%'],
-  [0, 'fa', 'کمتر از ۱٪'],
+  [0, 'fa', 'کمتر از \u200e۱٪'],
 ])('formats percentage=%i in language=%s as %s', (percentage, language, expected) => {
   expect(formatShare(percentage, language, i18n.getFixedT(language))).toBe(expected);
 });

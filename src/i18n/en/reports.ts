@@ -2,7 +2,7 @@ export const reports = {
   title: 'Reports',
   choosePeriod: 'Choose a period',
   currencyLabel: '{{name, isolate}} ({{code}})',
-  underOnePercent: '<1%',
+  lessThan: '<{{percentage}}',
   figures: {
     openingBalance: 'Opening balance',
     deposits: 'Deposits',

@@ -4,7 +4,7 @@ export const reports: typeof english = {
   title: 'راپورها',
   choosePeriod: 'انتخاب دوره',
   currencyLabel: '{{name, isolate}} ({{code}})',
-  underOnePercent: 'کمتر از ۱٪',
+  lessThan: 'کمتر از {{percentage}}',
   figures: {
     openingBalance: 'بیلانس ابتدایی',
     deposits: 'دریافت‌ها',

@@ -1,3 +1,4 @@
+import { LEFT_TO_RIGHT_MARK } from './direction';
 import type { Language } from './language';
 
 const DARI_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
@@ -26,5 +27,7 @@ export function formatDecimal(decimal: string | number, language: Language): str
 
 /** Formats `ratio` (0 to 1) as a whole percentage. */
 export function formatPercentage(ratio: number, language: Language): string {
-  return localizeDigits(Math.round(ratio * 100), language) + (language === 'fa' ? '٪' : '%');
+  const figure = localizeDigits(Math.round(ratio * 100), language);
+  // Without the mark, the sign moves to the other side of a figure that follows a Dari word.
+  return language === 'fa' ? `${LEFT_TO_RIGHT_MARK}${figure}٪` : `${figure}%`;
 }

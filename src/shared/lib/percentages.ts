@@ -25,5 +25,6 @@ export function addPercentages<Row extends { total: number }>(rows: Row[]): (Row
 
 /** Formats the whole `percentage` of a positive amount, so 0 reads as less than 1%. */
 export function formatShare(percentage: number, language: Language, t: TFunction): string {
-  return percentage === 0 ? t('reports.underOnePercent') : formatPercentage(percentage / 100, language);
+  if (percentage > 0) return formatPercentage(percentage / 100, language);
+  return t('reports.lessThan', { percentage: formatPercentage(0.01, language) });
 }
