@@ -8,7 +8,8 @@ export interface PickedFile {
 export interface PickedDirectory {
   /**
    * Copies `fileName` from the temporary directory and verifies its size. It never replaces an existing file.
-   * If the copy fails, or `reportProgress` rejects, the partial file is deleted.
+   * If the copy fails, or `reportProgress` rejects, the partial file is deleted. A kill leaves the partial file, and on
+   * Android it is then named `fileName`.
    */
   saveFile(fileName: string, reportProgress: (fraction: number) => Promise<void>): Promise<void>;
 }

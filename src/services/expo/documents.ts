@@ -6,6 +6,8 @@ import { BINARY_MIME_TYPE, type Documents, type PickedDirectory, type PickedFile
 import { appendToLocalFile, expoFileStore } from './fileStore';
 
 const COPY_CHUNK_SIZE = 4 * 1024 * 1024;
+/** The name of a copy until it is verified, so that what a kill leaves does not look like a backup. */
+const PARTIAL_FILE_NAME = 'incomplete.partial';
 /** The codes of Android and of iOS. */
 const CANCELLATION_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
@@ -36,13 +38,13 @@ async function pickFile(): Promise<PickedFile | null> {
   };
 }
 
-/** Android numbers a name that is taken, while iOS refuses it. */
-function createUniqueFile(directory: Directory, fileName: string): File {
-  let uniqueName = fileName;
-  for (let copyNumber = 1; Platform.OS === 'ios' && new File(directory, uniqueName).exists; copyNumber++) {
-    uniqueName = fileName.replace(/(\.[^.]*)?$/, `-${copyNumber}$1`);
+/** For iOS, which refuses a name that is taken. Android numbers such a name itself. */
+function findUnusedName(directory: Directory, fileName: string): string {
+  let unusedName = fileName;
+  for (let copyNumber = 1; new File(directory, unusedName).exists; copyNumber++) {
+    unusedName = fileName.replace(/(\.[^.]*)?$/, `-${copyNumber}$1`);
   }
-  return directory.createFile(uniqueName, BINARY_MIME_TYPE);
+  return unusedName;
 }
 
 function appendToDocument(file: File, bytes: Uint8Array): void {
@@ -53,11 +55,14 @@ function appendToDocument(file: File, bytes: Uint8Array): void {
 
 function createPickedDirectory(directory: Directory): PickedDirectory {
   const { temporary } = expoFileStore;
+  // For an Android document `File.rename` throws, and `File.move` cannot change the name without copying again.
+  const canRename = Platform.OS === 'ios';
   return {
     async saveFile(fileName, reportProgress) {
       const size = await temporary.getSize(fileName);
       if (size === null) throw new Error(`fileName=${fileName} must exist in the temporary directory`);
-      const destination = createUniqueFile(directory, fileName);
+      const initialName = canRename ? findUnusedName(directory, PARTIAL_FILE_NAME) : fileName;
+      const destination = directory.createFile(initialName, BINARY_MIME_TYPE);
       try {
         for (let offset = 0; offset < size; offset += COPY_CHUNK_SIZE) {
           await reportProgress(offset / size);
@@ -65,6 +70,7 @@ function createPickedDirectory(directory: Directory): PickedDirectory {
         }
         if (destination.size !== size)
           throw new Error(`size of the copy must be ${size}, received ${destination.size}`);
+        if (canRename) destination.rename(findUnusedName(directory, fileName));
       } catch (error) {
         if (destination.exists) destination.delete();
         throw error;

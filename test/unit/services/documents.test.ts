@@ -83,6 +83,37 @@ describe('pickDirectory', () => {
     expect(listSavedNames()).toEqual(['Sarjam.sarjam', 'Sarjam-1.sarjam']);
   });
 
+  /** Resolves in the middle of a save that never continues, as after a kill. */
+  function interruptSave() {
+    return new Promise<void>((resolve) => {
+      void saveBackup(async (fraction) => {
+        if (fraction === 0) return;
+        resolve();
+        await new Promise(() => {});
+      });
+    });
+  }
+
+  test("an interrupted save leaves no file with a backup's name on iOS", async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    await interruptSave();
+    expect(listSavedNames()).toEqual(['incomplete.partial']);
+  });
+
+  test('saves beside the file of an interrupted save on iOS', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    await interruptSave();
+    await saveBackup();
+    expect(listSavedNames()).toEqual(['incomplete.partial', 'Sarjam.sarjam']);
+  });
+
+  test('never renames an Android document', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const renameFile = jest.spyOn(File.prototype, 'rename');
+    await saveBackup();
+    expect(renameFile).not.toHaveBeenCalled();
+  });
+
   test('deletes the partial copy when the save is cancelled', async () => {
     const saving = saveBackup(async (fraction) => {
       if (fraction > 0) throw new Error('cancelled');
@@ -92,7 +123,7 @@ describe('pickDirectory', () => {
   });
 
   test('deletes a copy that has lost bytes', async () => {
-    const saving = saveBackup(async () => new File(userDirectory, 'Sarjam.sarjam').write(''));
+    const saving = saveBackup(async () => new File(userDirectory, listSavedNames()[0]!).write(''));
     await expect(saving).rejects.toThrow('must be 5000000');
     expect(listSavedNames()).toEqual([]);
   });
