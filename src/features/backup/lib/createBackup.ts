@@ -16,7 +16,7 @@ export interface CreatedBackup {
   size: number;
   createdAt: string;
   revision: number;
-  /** Photos whose files no longer exist. The backup holds their records without them. */
+  /** Photos whose files are empty or no longer exist. The backup holds their records without them. */
   missingPhotoCount: number;
 }
 
@@ -35,7 +35,8 @@ async function findPhotos(
   for (const path of paths) {
     const size = await photos.getSize(path);
     const name = PHOTO_ENTRY_PREFIX + path;
-    if (size === null) missingPaths.add(path);
+    // A power cut just after a photo is saved can leave its file empty.
+    if (size === null || size === 0) missingPaths.add(path);
     else photoEntries.push({ name, size, compression: 'STORE', readBytes: () => photos.read(path) });
     await advanceProgress(1);
   }
