@@ -84,28 +84,27 @@ export const backup = {
     message: 'Every record and photo from the backup of {{date}} is now on this phone.',
     action: 'See your books',
   },
+  booksUnchanged: 'Your books have not changed.',
   failures: {
     not_a_backup: {
       title: 'Not a Sarjam backup',
-      message: 'Choose the file that Sarjam saved or shared. Your books have not changed.',
+      message: 'Choose the file that Sarjam saved or shared.',
     },
     damaged: {
       title: 'This backup is damaged',
-      message:
-        'Part of the file is missing or altered. Copy it again, or use another backup. Your books have not changed.',
+      message: 'Part of the file is missing or altered. Copy it again, or use another backup.',
     },
     newer_version: {
       title: 'Update Sarjam first',
-      message:
-        'A newer version of Sarjam made this backup. Update the app, then restore it. Your books have not changed.',
+      message: 'A newer version of Sarjam made this backup. Update the app, then choose the file again.',
     },
     too_large: {
       title: 'This file is too large',
-      message: 'It holds more than a Sarjam backup can. Your books have not changed.',
+      message: 'It holds more than a Sarjam backup can. Check that it is the right file.',
     },
     not_enough_space: {
       title: 'Not enough space',
-      message: 'Delete some videos or other large files from this phone, then try again. Your books have not changed.',
+      message: 'Delete some videos or other large files from this phone, then try again.',
     },
     books_too_large: {
       title: 'Too large for one backup',
@@ -114,11 +113,11 @@ export const backup = {
     },
     backup_failed: {
       title: 'No backup was made',
-      message: 'The file could not be written. Try again, or choose another place for it. Your books have not changed.',
+      message: 'The file could not be written. Try again, or choose another place for it.',
     },
     restore_failed: {
       title: 'Could not restore',
-      message: 'Check that the file is fully downloaded to this phone, then try again. Your books have not changed.',
+      message: 'Check that the file is fully downloaded to this phone, then try again.',
     },
   },
 };

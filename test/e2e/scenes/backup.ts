@@ -1,8 +1,19 @@
 import type { FileChooser } from '@playwright/test';
+import JSZip from 'jszip';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
+import { FORMAT_NAME, FORMAT_VERSION, JSON_ENTRY_NAME, MAX_JSON_SIZE } from '@/src/features/backup/lib/backupFormat';
+
+import { packZip, setDeclaredJsonSize } from '../../support/editedBackups';
 import type { Scene, SceneDriver } from './support/scene';
 
-const TEXT_FILE = { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('not a backup') };
+const BACKUP_PATH = join(__dirname, '../../fixtures/formats/format-1-schema-1/books.sarjam');
+const NEWER_JSON = JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION + 1, batches: [] });
+
+function createFile(content: string | Uint8Array) {
+  return { name: 'books.sarjam', mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+}
 
 async function chooseFile(app: SceneDriver, buttonText: string, file: Parameters<FileChooser['setFiles']>[0]) {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressRow(buttonText)]);
@@ -39,6 +50,10 @@ export const BACKUP_SCENES: Scene[] = [
       await pressControl(t('backup.share'));
       await captureState('no-space', t('backup.failures.not_enough_space.title'));
       await setCondition('storageFull', false);
+      await setCondition('readsFail', true);
+      await pressControl(t('common.tryAgain'));
+      await captureState('failed', t('backup.failures.backup_failed.title'));
+      await setCondition('readsFail', false);
       await pressControl(t('common.tryAgain'));
       await captureState('sent-confirmation', t('backup.confirmSent.title'));
       await pressControl(t('backup.confirmSent.confirm'));
@@ -50,10 +65,24 @@ export const BACKUP_SCENES: Scene[] = [
     sample: 'empty',
     path: '/backup',
     async run(app) {
-      const { t, captureState } = app;
+      const { t, pressControl, setCondition, captureState } = app;
+      const backupBytes = readFileSync(BACKUP_PATH);
+      const chooseAnotherFile = (bytes: Uint8Array) => chooseFile(app, t('backup.chooseAnother'), createFile(bytes));
+
       await captureState('start', t('backup.empty.title'));
-      await chooseFile(app, t('backup.empty.action'), TEXT_FILE);
+      await chooseFile(app, t('backup.empty.action'), createFile('not a backup'));
       await captureState('wrong-file', t('backup.failures.not_a_backup.title'));
+      await chooseAnotherFile(backupBytes.subarray(0, -1));
+      await captureState('damaged', t('backup.failures.damaged.title'));
+      await chooseAnotherFile(await packZip(new JSZip().file(JSON_ENTRY_NAME, NEWER_JSON)));
+      await captureState('newer-version', t('backup.failures.newer_version.title'));
+      await chooseAnotherFile(setDeclaredJsonSize(backupBytes, MAX_JSON_SIZE + 1));
+      await captureState('too-large', t('backup.failures.too_large.title'));
+      await chooseAnotherFile(backupBytes);
+      await captureState('restore-confirmation', t('backup.confirmRestore.title'));
+      await setCondition('readsFail', true);
+      await pressControl(t('backup.confirmRestore.confirm'));
+      await captureState('restore-failed', t('backup.failures.restore_failed.title'));
     },
   },
 ];

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { MessageState } from '@/src/shared/feedback/MessageState';
 import { FooterButtons } from '@/src/shared/layout/FooterButtons';
 import { ScreenFooter } from '@/src/shared/layout/ScreenFooter';
 import { ScrollContent } from '@/src/shared/layout/ScrollContent';
+import { AppText } from '@/src/shared/ui/AppText';
 import { Button } from '@/src/shared/ui/Button';
+import { Icon } from '@/src/shared/ui/Icon';
+import { spacing } from '@/src/theme/tokens';
 
 import type { FailureCause } from '../hooks/useBackupTask';
 
@@ -39,7 +43,14 @@ export function TaskFailure({ cause, onRetry, onClose }: TaskFailureProps): Reac
           icon={icon}
           title={t(`backup.failures.${cause}.title`)}
           message={t(`backup.failures.${cause}.message`)}
-        />
+        >
+          <View style={styles.status}>
+            <Icon name="shield-check-outline" color="primary" />
+            <AppText variant="label" color="primary" style={styles.statusText}>
+              {t('backup.booksUnchanged')}
+            </AppText>
+          </View>
+        </MessageState>
       </ScrollContent>
       <ScreenFooter>
         {retryKey ? (
@@ -53,3 +64,8 @@ export function TaskFailure({ cause, onRetry, onClose }: TaskFailureProps): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  statusText: { flexShrink: 1 },
+});
