@@ -12,5 +12,7 @@ export function createBrowserSharing(files: FileStore): Sharing {
       if (mimeType === PDF_MIME_TYPE) await openPrintDialog(fileName);
       else downloadFile(fileName, await files.temporary.read(fileName));
     },
+    // A download takes its own copy at once, so no file is kept for it.
+    listSharedFiles: async () => [],
   };
 }

@@ -22,7 +22,7 @@ export interface FileDirectory {
 export interface FileStore {
   /** Receipt and vendor photos, in the document directory. */
   photos: FileDirectory;
-  /** PDFs and backups on their way in or out, in the cache directory. Start-up empties it. */
+  /** PDFs and backups that no other app has been given, in the cache directory. Start-up empties it. */
   temporary: FileDirectory;
   /** Returns the free storage in bytes, or null if the system does not report it. */
   getFreeSpace(): Promise<number | null>;

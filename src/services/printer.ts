@@ -18,6 +18,9 @@ export interface Printer {
    * It never settles if the system kills the renderer, so the caller needs a timeout.
    */
   createPdf(html: string, fileName: string): Promise<void>;
-  /** Opens the print dialog for a PDF from `createPdf`. It resolves alike when printed or cancelled. */
+  /**
+   * Opens the print dialog for a PDF from `createPdf`, which becomes a `SharedFile`. It resolves alike when printed or
+   * cancelled.
+   */
   printPdf(fileName: string): Promise<void>;
 }

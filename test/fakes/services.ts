@@ -21,9 +21,10 @@ export type FakeServices = Awaited<ReturnType<typeof createFakeServices>>;
 /** Returns the services of a phone with a fresh install, or with the database file `databaseBytes`. */
 export async function createFakeServices(options: { databaseBytes?: Uint8Array; containerUri?: string } = {}) {
   const files = createFakeFileStore(options.containerUri);
+  const clock = createFakeClock();
   return {
     ...createFakeLockServices(),
-    clock: createFakeClock(),
+    clock,
     cryptography: nodeCryptography,
     documents: createFakeDocuments(files),
     files,
@@ -33,7 +34,7 @@ export async function createFakeServices(options: { databaseBytes?: Uint8Array; 
     locale: createFakeLocale(),
     photoPicker: createFakePhotoPicker(),
     printer: createFakePrinter(files),
-    sharing: createFakeSharing(files),
+    sharing: createFakeSharing(files, clock),
     sqlDriver: createSqlJsDriver(await initSqlJs(), options.databaseBytes),
   } satisfies Services;
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { getSettings, updateSettings } from '@/src/data/repositories/settings';
@@ -130,6 +130,46 @@ describe('making a backup', () => {
     expect(await screen.findByText('No backup was made')).toBeOnTheScreen();
     expect(await getSettings(database)).toMatchObject({ lastBackupAt: null });
   });
+
+  test('does not count a save during which the app is killed', async () => {
+    const { services } = await openBackupScreen();
+    const saveFile = jest.fn(() => new Promise<void>(() => {}));
+    services.documents.pickDirectory = async () => ({ saveFile });
+    await pressControl('Save to phone');
+    await waitFor(() => expect(saveFile).toHaveBeenCalled());
+    await launchApp(services, '/backup');
+    expect(await screen.findByText('No backup yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a shared backup file', () => {
+  async function shareBackup(answer = 'Yes, it was sent') {
+    await pressControl('Share backup');
+    await pressControl(answer);
+  }
+
+  test.each([
+    { elapsedMs: 0, expectedCount: 1 },
+    { elapsedMs: DAY_MS, expectedCount: 0 },
+  ])('another backup after $elapsedMs ms leaves $expectedCount', async ({ elapsedMs, expectedCount }) => {
+    const { services } = await openBackupScreen();
+    await shareBackup();
+    await pressControl('Done');
+    services.clock.advanceTime(elapsedMs);
+    await pressControl('Save to phone');
+    await screen.findByText('Backup saved');
+    expect(services.sharing.sharedFiles).toHaveLength(expectedCount);
+  });
+
+  test.each([
+    { freeSpace: 1e10, expectedCount: 1 },
+    { freeSpace: 1e8, expectedCount: 0 },
+  ])('"No, it was not" with $freeSpace bytes free leaves $expectedCount', async ({ freeSpace, expectedCount }) => {
+    const { services } = await openBackupScreen();
+    services.files.getFreeSpace = async () => freeSpace;
+    await shareBackup('No, it was not');
+    expect(services.sharing.sharedFiles).toHaveLength(expectedCount);
+  });
 });
 
 describe('restoring', () => {
@@ -193,6 +233,7 @@ describe('restoring', () => {
     services.documents.pickedBytes = bytes;
     await pressControl('Restore from a backup');
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByText('Your books have not changed.')).toBeOnTheScreen();
   });
 
   test('reports a failed write', async () => {

@@ -103,12 +103,15 @@ test('exports again after a timeout', async () => {
   expect(sharing.sharedFiles).toHaveLength(1);
 });
 
-test('keeps an exported file until the next launch', async () => {
+test.each([
+  { hourCount: 23, expectedCount: 1 },
+  { hourCount: 24, expectedCount: 0 },
+])('a launch after $hourCount hours leaves $expectedCount shared file', async ({ hourCount, expectedCount }) => {
   const services = await openReports();
   await pressControl('Share PDF');
-  expect(await services.files.temporary.listFileNames()).toEqual([FILE_NAME]);
+  services.clock.advanceTime(hourCount * 3_600_000);
   await launchApp(services);
-  expect(await services.files.temporary.listFileNames()).toEqual([]);
+  expect(services.sharing.sharedFiles).toHaveLength(expectedCount);
 });
 
 test('does not lock the app for its own share sheet', async () => {

@@ -8,6 +8,7 @@ import { fontFamilies } from '@/src/theme/typography';
 
 import { PAPER, type Printer } from '../printer';
 import { expoFileStore } from './fileStore';
+import { moveToSharedDirectory } from './sharedFiles';
 
 const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
 
@@ -47,7 +48,8 @@ export const expoPrinter: Printer = {
 
   async printPdf(fileName) {
     try {
-      await printAsync({ uri: expoFileStore.temporary.getUri(fileName) });
+      // Android resolves before its print dialog has read the file.
+      await printAsync({ uri: await moveToSharedDirectory(fileName) });
     } catch (error) {
       if (!isCancellation(error)) throw error;
     }

@@ -1,8 +1,9 @@
 import { shareAsync } from 'expo-sharing';
 
 import type { Sharing } from '../sharing';
-import { expoFileStore } from './fileStore';
+import { listSharedFiles, moveToSharedDirectory } from './sharedFiles';
 
 export const expoSharing: Sharing = {
-  shareFile: (fileName, mimeType) => shareAsync(expoFileStore.temporary.getUri(fileName), { mimeType }),
+  shareFile: async (fileName, mimeType) => shareAsync(await moveToSharedDirectory(fileName), { mimeType }),
+  listSharedFiles,
 };

@@ -1,16 +1,13 @@
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { expoFileStore } from '@/src/services/expo/fileStore';
 import { expoPrinter } from '@/src/services/expo/printer';
-import { expoSharing } from '@/src/services/expo/sharing';
 
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const FILE_NAME = 'Statement.pdf';
 
@@ -21,6 +18,12 @@ function writeCacheFile(fileName: string, text: string) {
 }
 
 const getPdfUri = () => expoFileStore.temporary.getUri(FILE_NAME);
+const readPrintedFile = () => new File(jest.mocked(printAsync).mock.lastCall![0].uri!).text();
+
+async function printHtml(html: string) {
+  await expoPrinter.createPdf(html, FILE_NAME);
+  await expoPrinter.printPdf(FILE_NAME);
+}
 
 beforeEach(() => {
   jest.mocked(printAsync).mockReset();
@@ -68,22 +71,23 @@ test('leaves no copy of the PDF outside the temporary directory', async () => {
 });
 
 test('prints the PDF file, so that paper matches what is shared', async () => {
-  await expoPrinter.printPdf(FILE_NAME);
-  expect(printAsync).toHaveBeenCalledWith({ uri: getPdfUri() });
+  await printHtml('first');
+  expect(await readPrintedFile()).toBe('PDF of first');
+});
+
+test('a later PDF of the same name leaves the printed file unchanged', async () => {
+  await printHtml('first');
+  await expoPrinter.createPdf('second', FILE_NAME);
+  expect(await readPrintedFile()).toBe('PDF of first');
 });
 
 test('resolves when iOS reports that the print dialog was cancelled', async () => {
   jest.mocked(printAsync).mockRejectedValue(Object.assign(new Error(), { code: 'ERR_PRINT_INCOMPLETE' }));
-  await expect(expoPrinter.printPdf(FILE_NAME)).resolves.toBeUndefined();
+  await expect(printHtml('<p>')).resolves.toBeUndefined();
 });
 
 test('rejects when the print job fails', async () => {
   const error = Object.assign(new Error(), { code: 'ERR_PRINTING_JOB_FAILED' });
   jest.mocked(printAsync).mockRejectedValue(error);
-  await expect(expoPrinter.printPdf(FILE_NAME)).rejects.toBe(error);
-});
-
-test('shares the PDF from the temporary directory with its MIME type', async () => {
-  await expoSharing.shareFile(FILE_NAME, 'application/pdf');
-  expect(shareAsync).toHaveBeenCalledWith(getPdfUri(), { mimeType: 'application/pdf' });
+  await expect(printHtml('<p>')).rejects.toBe(error);
 });

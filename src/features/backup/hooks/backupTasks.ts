@@ -2,6 +2,7 @@ import type { Database } from '@/src/data/database';
 import { recordBackup } from '@/src/data/repositories/backups';
 import { BINARY_MIME_TYPE } from '@/src/services/documents';
 import type { Services } from '@/src/services/services';
+import { deleteLastSharedFileIfSpaceIsLow } from '@/src/services/sharedFileRetention';
 import { trackSystemUi } from '@/src/stores/systemUi';
 
 import { createBackup, type CreatedBackup } from '../lib/createBackup';
@@ -52,7 +53,10 @@ async function shareBackup({ database, services, beginStep, confirmSent }: TaskC
   const backup = await createBackup(database, services, beginStep('writing'));
   await trackSystemUi(() => services.sharing.shareFile(backup.fileName, BINARY_MIME_TYPE));
   // The share sheet resolves alike when it is cancelled, so only the user knows whether the file was sent.
-  if (!(await confirmSent())) return null;
+  if (!(await confirmSent())) {
+    await Promise.allSettled([deleteLastSharedFileIfSpaceIsLow(services)]);
+    return null;
+  }
   await recordBackup(database, backup);
   return { outcome: 'shared', backup };
 }

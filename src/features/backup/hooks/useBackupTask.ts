@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDatabase } from '@/src/providers/DatabaseProvider';
 import { useServices } from '@/src/providers/ServicesContext';
+import { deleteExpiredSharedFiles } from '@/src/services/sharedFileRetention';
 import { showToast } from '@/src/shared/feedback/toast';
 
 import { BackupError, type BackupErrorCode } from '../lib/backupError';
@@ -66,6 +67,8 @@ export function useBackupTask(): BackupTask {
   }
 
   async function runTask(taskName: TaskName, signal: AbortSignal): Promise<TaskState> {
+    // Expired files may hold the space that the task needs.
+    await Promise.allSettled([deleteExpiredSharedFiles(services)]);
     try {
       const result = await TASKS[taskName](createTaskContext(signal));
       if (!result) return IDLE_STATE;

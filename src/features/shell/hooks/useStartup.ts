@@ -9,6 +9,7 @@ import type { SwitchLanguage } from '@/src/providers/LanguageSwitchContext';
 import { useServices } from '@/src/providers/ServicesContext';
 import { emptyDirectory } from '@/src/services/fileStore';
 import type { Services } from '@/src/services/services';
+import { deleteExpiredSharedFiles } from '@/src/services/sharedFileRetention';
 import { getDirection } from '@/src/shared/lib/direction';
 import type { Language } from '@/src/shared/lib/language';
 import { activateLanguage } from '@/src/stores/language';
@@ -26,8 +27,7 @@ interface Startup {
 async function startApp(services: Services): Promise<StartupState> {
   // An error screen needs a language even when the saved one cannot be read.
   activateLanguage(getSuggestedLanguage(services.locale));
-  // Another app may read a shared file long after the share sheet closes, so it is deleted on the next launch.
-  void Promise.allSettled([emptyDirectory(services.files.temporary)]);
+  void Promise.allSettled([emptyDirectory(services.files.temporary), deleteExpiredSharedFiles(services)]);
 
   let database: Database | undefined;
   try {
