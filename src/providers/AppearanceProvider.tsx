@@ -1,13 +1,14 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { LocaleProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { ThemePreference } from '@/src/data/fields';
 import { i18n } from '@/src/i18n/i18n';
+import { SystemBars } from '@/src/shared/layout/SystemBars';
 import { getDirection } from '@/src/shared/lib/direction';
 import { useLanguage } from '@/src/stores/language';
 import { COLORS } from '@/src/theme/colors';
@@ -25,9 +26,14 @@ export function AppearanceProvider({ theme, children }: PropsWithChildren<{ them
     void setBackgroundColorAsync(backgroundColor);
   }, [backgroundColor]);
 
+  useEffect(() => {
+    // A new activity takes the phone's scheme, but expo-navigation-bar skips a style that it set in the previous one.
+    if (Platform.OS === 'android') NavigationBar.setStyle('auto');
+  }, []);
+
   return (
     <GestureHandlerRootView style={{ flex: 1, direction, backgroundColor }}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBars style={scheme === 'dark' ? 'light' : 'dark'} />
       <ColorSchemeContext value={scheme}>
         <I18nextProvider i18n={i18n}>
           <LocaleProvider direction={direction}>{children}</LocaleProvider>

@@ -1,8 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/src/shared/layout/Screen';
+import { SystemBars } from '@/src/shared/layout/SystemBars';
 
 import { LockEmblem } from './LockEmblem';
 
@@ -10,7 +10,7 @@ import { LockEmblem } from './LockEmblem';
 export function PrivacyCover(): ReactNode {
   return (
     <Screen background="brandSurface">
-      <StatusBar style="light" />
+      <SystemBars style="light" />
       <View style={styles.center}>
         <LockEmblem />
       </View>

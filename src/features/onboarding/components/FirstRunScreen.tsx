@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/src/providers/ServicesContext';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScrollContent } from '@/src/shared/layout/ScrollContent';
+import { SystemBars } from '@/src/shared/layout/SystemBars';
 import { LANGUAGES } from '@/src/shared/lib/language';
 import { AppLogo } from '@/src/shared/ui/AppLogo';
 import { AppText } from '@/src/shared/ui/AppText';
@@ -24,7 +24,7 @@ export function FirstRunScreen(): ReactNode {
 
   return (
     <Screen background="brandSurface">
-      <StatusBar style="light" />
+      <SystemBars style="light" />
       <ScrollContent>
         <View style={styles.brand}>
           <View style={styles.logo}>

@@ -1,5 +1,4 @@
 import { router, Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NotFoundScreen } from '@/src/features/shell/components/NotFoundScreen';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
+import { SystemBars } from '@/src/shared/layout/SystemBars';
 import { RoundButton } from '@/src/shared/ui/RoundButton';
 import { clearPhotoViewerRequest, type PhotoViewerRequest, usePhotoViewerRequest } from '@/src/stores/photoViewer';
 import { spacing } from '@/src/theme/tokens';
@@ -26,7 +26,7 @@ export function PhotoViewerScreen(): ReactNode {
     <ColorSchemeContext value="dark">
       {/* From iOS 26 a swipe anywhere goes back, which competes with panning the photo. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <StatusBar style="light" />
+      <SystemBars style="light" />
       <PhotoViewer {...request} />
     </ColorSchemeContext>
   );
