@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
+import { useLiveAnnouncement } from '../hooks/useLiveAnnouncement';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
@@ -17,6 +18,8 @@ const APPEARANCES = {
 export function Notice({ kind, message }: { kind: keyof typeof APPEARANCES; message: string }): ReactNode {
   const colors = useColors();
   const { icon, foreground, background } = APPEARANCES[kind];
+  useLiveAnnouncement(message);
+
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />

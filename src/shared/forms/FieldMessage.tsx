@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { errors } from '@/src/i18n/en/errors';
 import { spacing } from '@/src/theme/tokens';
 
+import { useLiveAnnouncement } from '../hooks/useLiveAnnouncement';
 import { AppText } from '../ui/AppText';
 
 interface FieldMessageProps {
@@ -29,10 +30,13 @@ function getMessageKey(errorCode: string): ParseKeys {
 /** The error under a field, in the user's language. */
 export function FieldMessage({ errorCode, values, align }: FieldMessageProps): ReactNode {
   const { t } = useTranslation();
-  if (errorCode === undefined) return null;
+  const message = errorCode === undefined ? null : t(getMessageKey(errorCode), { replace: values });
+  useLiveAnnouncement(message);
+
+  if (message === null) return null;
   return (
     <AppText role="alert" aria-live="polite" variant="label" color="negative" align={align} style={styles.message}>
-      {t(getMessageKey(errorCode), { replace: values })}
+      {message}
     </AppText>
   );
 }

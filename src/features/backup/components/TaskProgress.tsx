@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { useLiveAnnouncement } from '@/src/shared/hooks/useLiveAnnouncement';
 import { ScrollContent } from '@/src/shared/layout/ScrollContent';
 import { formatPercentage } from '@/src/shared/lib/digits';
 import { AppText } from '@/src/shared/ui/AppText';
@@ -32,6 +33,7 @@ export function TaskProgress({ step, progress, onCancel }: TaskProgressProps): R
   const colors = useColors();
   const language = useLanguage();
   const title = t(`backup.steps.${step}`);
+  useLiveAnnouncement(title);
 
   return (
     <ScrollContent>
