@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Currency } from '@/src/data/records';
 import type { ExpenseFilter } from '@/src/data/repositories/journal';
@@ -28,6 +29,9 @@ import { FilterChips } from './FilterChips';
 import { JournalFooter } from './JournalFooter';
 import { JournalListEnd } from './JournalListEnd';
 
+/** With less height above the keyboard, the chips would leave too little for results. It grows with the text size. */
+const MIN_HEIGHT_FOR_CHIPS = 420;
+
 interface JournalScreenProps {
   initialFilter: ExpenseFilter;
 }
@@ -44,6 +48,10 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
   const query = useJournal(filter);
   const { summary } = query;
   const isJournalEmpty = summary?.expenseCount === 0 && isFilterEmpty(summary.filter);
+  const { height, fontScale } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const isKeyboardVisible = keyboardHeight > 0;
+  const areChipsHidden = isKeyboardVisible && height - keyboardHeight < MIN_HEIGHT_FOR_CHIPS * fontScale;
 
   function addExpense(): void {
     // The form takes the filter's currency, category and vendor, so that the new expense appears in this list.
@@ -75,7 +83,10 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
       {header}
       <View style={styles.section}>
         <SearchInput label={t('journals.search')} value={typedQuery} onChange={setTypedQuery} />
-        <FilterChips filter={filter} onChange={updateFilter} />
+        {/* The chips stay mounted, because their vendor sheet opens the keyboard too. */}
+        <View style={areChipsHidden && styles.hidden}>
+          <FilterChips filter={filter} onChange={updateFilter} />
+        </View>
       </View>
       <ExpenseList
         // The result of another filter starts at the top.
@@ -92,7 +103,6 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
         renderEnd={(loadedSummary) => (
           <JournalListEnd
             summary={loadedSummary}
-
             onClearRange={() => updateFilter({ range: null })}
             onClearFilter={clearFilter}
           />
@@ -101,6 +111,7 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
       {summary && (
         <JournalFooter
           summary={summary}
+          isCompact={isKeyboardVisible}
           onExport={() => router.navigate({ pathname: '/expense-report', params: buildFilterParams(summary.filter) })}
         />
       )}
@@ -108,4 +119,7 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
   );
 }
 
-const styles = StyleSheet.create({ section: { ...contentColumn, gap: spacing.xs, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  section: { ...contentColumn, gap: spacing.xs, paddingTop: spacing.xs },
+  hidden: { display: 'none' },
+});
