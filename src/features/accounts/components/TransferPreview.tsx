@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { findTypedAmount } from '@/src/shared/forms/amountTextField';
+import { useLiveAnnouncement } from '@/src/shared/hooks/useLiveAnnouncement';
 import { formatDecimal } from '@/src/shared/lib/digits';
 import { getCurrencyUnit } from '@/src/shared/lib/recordNames';
 import { AppText } from '@/src/shared/ui/AppText';
@@ -54,15 +55,17 @@ function ImpliedRate({ sent, received }: { sent: CurrencyAmount; received: Curre
   const { t } = useTranslation();
   const language = useLanguage();
   const impliedRate = sent.amount > 0 && received.amount > 0 ? getImpliedRate(sent, received) : null;
+  const rateText =
+    impliedRate &&
+    t('transfers.rate', {
+      baseUnit: getCurrencyUnit(impliedRate.baseCurrency, language),
+      quoteUnit: getCurrencyUnit(impliedRate.quoteCurrency, language),
+      rate: formatDecimal(impliedRate.rate, language),
+    });
+  useLiveAnnouncement(rateText);
   return (
     <AppText aria-live="polite" variant="label" color="secondaryText" align="center">
-      {impliedRate
-        ? t('transfers.rate', {
-            baseUnit: getCurrencyUnit(impliedRate.baseCurrency, language),
-            quoteUnit: getCurrencyUnit(impliedRate.quoteCurrency, language),
-            rate: formatDecimal(impliedRate.rate, language),
-          })
-        : t('transfers.rateHint')}
+      {rateText ?? t('transfers.rateHint')}
     </AppText>
   );
 }

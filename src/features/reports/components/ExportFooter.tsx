@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useLiveAnnouncement } from '@/src/shared/hooks/useLiveAnnouncement';
 import { FooterButtons } from '@/src/shared/layout/FooterButtons';
 import { ScreenFooter } from '@/src/shared/layout/ScreenFooter';
 import { AppText } from '@/src/shared/ui/AppText';
@@ -16,6 +17,7 @@ export function ExportFooter({ buildDocument }: { buildDocument: BuildDocument }
   const { t } = useTranslation();
   const colors = useColors();
   const { isRendering, exportPdf } = usePdfExport(buildDocument);
+  useLiveAnnouncement(isRendering ? t('reports.export.inProgress') : null);
 
   return (
     <ScreenFooter>
