@@ -98,3 +98,19 @@ test("announces the count and total of a journal's search", async () => {
   await flushUpdates();
   await expectAnnouncements('1 expense\n700 AFN');
 });
+
+test('announces the WhatsApp number that will be saved', async () => {
+  await launchApp((await createTestBooks()).services, '/vendors/form');
+  await fillField('WhatsApp number', '0701234567');
+  await expectAnnouncements(expect.stringContaining('Will be saved as'));
+});
+
+test('announces the prompt for the last day of a range', async () => {
+  const { services, addExpense } = await createTestBooks();
+  await addExpense({ amount: 250_00 });
+  await launchApp(services, '/journal/AFN');
+  await expectAnnouncements('1 expense\n250 AFN');
+  await pressControl('All time');
+  await pressControl('2 January 2027');
+  await expectAnnouncements(expect.stringContaining('Now tap the last day'));
+});

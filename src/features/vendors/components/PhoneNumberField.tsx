@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/src/shared/forms/TextField';
+import { useLiveAnnouncement } from '@/src/shared/hooks/useLiveAnnouncement';
 import { LEFT_TO_RIGHT_LAYOUT } from '@/src/shared/lib/direction';
 import { AppText } from '@/src/shared/ui/AppText';
 import { Icon } from '@/src/shared/ui/Icon';
@@ -20,6 +21,10 @@ export function PhoneNumberField({ control }: { control: VendorFormControl }): R
   const language = useLanguage();
   const phoneNumber = parsePhoneNumber(useWatch({ control, name: 'whatsapp' }));
   const { errors } = useFormState({ control, name: 'whatsapp' });
+  const resultMessage = phoneNumber
+    ? t('vendors.whatsApp.result', { number: formatPhoneNumber(phoneNumber, language) })
+    : null;
+  useLiveAnnouncement(errors.whatsapp ? null : resultMessage);
 
   return (
     <View>
@@ -41,9 +46,7 @@ export function PhoneNumberField({ control }: { control: VendorFormControl }): R
             color={phoneNumber ? 'positive' : 'secondaryText'}
             style={styles.statusText}
           >
-            {phoneNumber
-              ? t('vendors.whatsApp.result', { number: formatPhoneNumber(phoneNumber, language) })
-              : t('vendors.whatsApp.hint')}
+            {resultMessage ?? t('vendors.whatsApp.hint')}
           </AppText>
         </View>
       )}

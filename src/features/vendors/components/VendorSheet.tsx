@@ -6,6 +6,7 @@ import type { Vendor } from '@/src/data/records';
 import { Sheet, type SheetVisibility } from '@/src/shared/feedback/Sheet';
 import { type Option, OptionList } from '@/src/shared/forms/OptionList';
 import { SearchInput } from '@/src/shared/forms/SearchInput';
+import { useLiveAnnouncement } from '@/src/shared/hooks/useLiveAnnouncement';
 import { AppText } from '@/src/shared/ui/AppText';
 import { Button } from '@/src/shared/ui/Button';
 import { IconTile } from '@/src/shared/ui/IconTile';
@@ -86,6 +87,7 @@ function VendorOptions({
 }
 
 function ListFootnote({ message }: { message: string }): ReactNode {
+  useLiveAnnouncement(message);
   return (
     <AppText aria-live="polite" color="secondaryText" align="center" style={styles.footnote}>
       {message}

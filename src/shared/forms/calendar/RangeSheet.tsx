@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Sheet, type SheetVisibility } from '@/src/shared/feedback/Sheet';
 import { useCurrentMonth, useDateLabelContext } from '@/src/shared/hooks/useDateContext';
+import { useLiveAnnouncement } from '@/src/shared/hooks/useLiveAnnouncement';
 import { getMonthRange, getPresetRange, RANGE_PRESETS } from '@/src/shared/lib/calendar';
 import { formatDate } from '@/src/shared/lib/dateFormat';
 import { areRangesEqual, type DateRange, type IsoDate } from '@/src/shared/lib/isoDate';
@@ -36,6 +37,10 @@ function RangePicker({ range, onSelect }: RangePickerProps): ReactNode {
   const { t, today, language } = useDateLabelContext();
   const currentMonth = useCurrentMonth();
   const [firstDay, setFirstDay] = useState<IsoDate | null>(null);
+  const lastDayPrompt = firstDay
+    ? t('dates.chooseLastDay', { start: formatDate(firstDay, language, { shortMonth: true, showYear: false }) })
+    : null;
+  useLiveAnnouncement(lastDayPrompt);
 
   function selectDay(date: IsoDate): void {
     if (firstDay === null) setFirstDay(date);
@@ -59,9 +64,7 @@ function RangePicker({ range, onSelect }: RangePickerProps): ReactNode {
         })}
       </ChipGroup>
       <AppText aria-live="polite" variant="label" color={firstDay ? 'primary' : 'secondaryText'}>
-        {firstDay
-          ? t('dates.chooseLastDay', { start: formatDate(firstDay, language, { shortMonth: true, showYear: false }) })
-          : t('dates.chooseFirstDay')}
+        {lastDayPrompt ?? t('dates.chooseFirstDay')}
       </AppText>
       <CalendarView
         initialDate={range && range.end < today ? range.end : today}
