@@ -23,8 +23,8 @@ export function LedgerIllustration({ icon, isError, isCompact }: LedgerIllustrat
     <View aria-hidden style={styles.illustration}>
       <Svg width={size} height={size} viewBox="0 0 168 168">
         <Circle cx={84} cy={84} r={84} fill={colors.primaryTint} />
-        <Rect x={32} y={22} width={96} height={124} rx={14} fill={colors.brandSurface} transform="rotate(-8 80 84)" />
-        <Rect x={38} y={20} width={102} height={128} rx={14} fill={colors.surface} stroke={colors.border} />
+        <Rect x={32} y={22} width={96} height={124} rx={14} fill={colors.primary} transform="rotate(-8 80 84)" />
+        <Rect x={38} y={20} width={102} height={128} rx={14} fill={colors.raisedSurface} stroke={colors.border} />
         <Path
           d="M57 48h34m18 0h12M57 70h24m22 0h18M57 92h30m22 0h12"
           stroke={colors.border}
