@@ -30,3 +30,10 @@ test('toasts rise above the tab bar again when a form closes', async () => {
   await pressControl('Close');
   expect(getToastHost()).toHaveStyle({ transform: [{ translateY: -(TAB_BAR_HEIGHT + ADD_BUTTON_OVERHANG) }] });
 });
+
+test('toasts stand above an open sheet and its handle', async () => {
+  await pressControl('Settings');
+  await pressControl('Theme');
+  fireEvent(screen.getByRole('heading', { name: 'Theme' }), 'layout', { nativeEvent: { layout: { height: 300 } } });
+  expect(getToastHost()).toHaveStyle({ transform: [{ translateY: -325 }] });
+});

@@ -19,11 +19,18 @@ import { DOUBLE_TAP_TIMEOUT_MS, DoubleTapGuard } from '../ui/DoubleTapGuard';
 
 const ANIMATION_CONFIG = { duration: durations.medium };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const HANDLE_HEIGHT = 5;
+const HANDLE_MARGIN = 10;
 
-const useSheetStore = create(() => ({ openCount: 0 }));
+const useSheetStore = create(() => ({ openCount: 0, height: 0 }));
 
 export function useIsAnySheetOpen(): boolean {
   return useSheetStore((state) => state.openCount > 0);
+}
+
+/** Returns the height that the open sheet asks for, which can exceed the window, or 0 if none is open. */
+export function useOpenSheetHeight(): number {
+  return useSheetStore((state) => (state.openCount > 0 ? state.height : 0));
 }
 
 export interface SheetVisibility {
@@ -74,7 +81,13 @@ function PresentedSheet({ isOpen, onClose, title, isFullHeight = false, children
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const height = isFullHeight ? Infinity : contentHeight + HANDLE_HEIGHT + 2 * HANDLE_MARGIN;
   useBackButton(isOpen, onClose);
+
+  useEffect(() => {
+    if (isOpen) useSheetStore.setState({ height });
+  }, [isOpen, height]);
 
   useEffect(() => {
     if (!isOpen) {
@@ -111,7 +124,10 @@ function PresentedSheet({ isOpen, onClose, title, isFullHeight = false, children
         onClose={isOpen ? onClose : undefined}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <View
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+          >
             {title ? (
               <AppText role="heading" variant="heading">
                 {title}
@@ -162,9 +178,9 @@ const useStyles = defineStyles((colors) => ({
   },
   handle: {
     width: 44,
-    height: 5,
+    height: HANDLE_HEIGHT,
     alignSelf: 'center',
-    marginVertical: 10,
+    marginVertical: HANDLE_MARGIN,
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },

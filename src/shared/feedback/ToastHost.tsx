@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,14 +8,26 @@ import { Toaster } from 'sonner-native';
 import { durations, spacing } from '@/src/theme/tokens';
 
 import { useBottomBarHeight } from '../layout/bottomBar';
+import { useOpenSheetHeight } from './Sheet';
 
 const TOAST_ANIMATION = { enter: FadeInDown.duration(durations.medium), exit: FadeOut.duration(durations.short) };
 
-/** Draws toasts above the focused screen's tab bar or footer, which itself stands on the home bar or the keyboard. */
-export function ToastHost(): ReactNode {
+/** The space that a two-line toast needs under the status bar. */
+const MIN_TOP_SPACE = 88;
+
+/** Returns the height of the open sheet, or else of the tab bar or footer and the home bar or keyboard under it. */
+function useBottomOffset(): number {
   const insets = useSafeAreaInsets();
+  const maxOffset = useWindowDimensions().height - insets.top - MIN_TOP_SPACE;
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + useBottomBarHeight();
+  const barOffset = Math.max(insets.bottom, keyboardHeight) + useBottomBarHeight();
+  const sheetHeight = useOpenSheetHeight();
+  return Math.min(sheetHeight > 0 ? sheetHeight : barOffset, maxOffset);
+}
+
+/** Draws toasts above the controls at the bottom of the window. */
+export function ToastHost(): ReactNode {
+  const bottomOffset = useBottomOffset();
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(-bottomOffset, { duration: durations.short }) }],
   }));

@@ -23,7 +23,7 @@ export function showToast(kind: ToastKind, message: string): void {
 
 function ToastMessage({ kind, message }: { kind: ToastKind; message: string }): ReactNode {
   const styles = useStyles();
-  const color = kind === 'success' ? 'onAccent' : 'onNegative';
+  const color = kind === 'success' ? 'background' : 'onNegative';
   return (
     <View style={styles.column}>
       <View role="alert" style={[styles.toast, styles[kind]]}>
@@ -46,10 +46,11 @@ const useStyles = defineStyles((colors) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.card,
+    borderRadius: radii.field,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-  success: { backgroundColor: colors.accent },
+  // In the accent colour, a toast would look like the button under it.
+  success: { backgroundColor: colors.text },
   error: { backgroundColor: colors.negative },
   message: { flexShrink: 1 },
 }));
