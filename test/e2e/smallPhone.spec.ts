@@ -44,3 +44,17 @@ test('the grids with the most columns keep touch targets of 44', async ({ page }
   await getButton(page, /Date/).click();
   await expectMinTargetSize(getButton(page, '8 January 2027'), 44);
 });
+
+test('an open sheet follows a window that shrinks below its height, as in split screen', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.setViewportSize({ width: 390, height: 915 });
+  await openPath(page, '/expense/form');
+  await getButton(page, /Date/).click();
+  const selectedDay = getButton(page, '8 January 2027');
+  await expect(selectedDay).toBeInViewport(FULLY_VISIBLE);
+
+  for (const height of [620, 300]) {
+    await page.setViewportSize({ width: 390, height });
+    await expect(selectedDay, `height=${height}`).toBeInViewport(FULLY_VISIBLE);
+  }
+});

@@ -6,7 +6,7 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { type PropsWithChildren, type ReactNode, useEffect, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -18,7 +18,6 @@ import { AppText } from '../ui/AppText';
 import { DOUBLE_TAP_TIMEOUT_MS, DoubleTapGuard } from '../ui/DoubleTapGuard';
 
 const ANIMATION_CONFIG = { duration: durations.medium };
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const HANDLE_HEIGHT = 5;
 const HANDLE_MARGIN = 10;
 
@@ -28,7 +27,7 @@ export function useIsAnySheetOpen(): boolean {
   return useSheetStore((state) => state.openCount > 0);
 }
 
-/** Returns the height that the open sheet asks for, which can exceed the window, or 0 if none is open. */
+/** Returns the height of the open sheet, or 0 if none is open. */
 export function useOpenSheetHeight(): number {
   return useSheetStore((state) => (state.openCount > 0 ? state.height : 0));
 }
@@ -82,7 +81,9 @@ function PresentedSheet({ isOpen, onClose, title, isFullHeight = false, children
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [contentHeight, setContentHeight] = useState(0);
-  const height = isFullHeight ? Infinity : contentHeight + HANDLE_HEIGHT + 2 * HANDLE_MARGIN;
+  // The gap is not part of `topInset`, because the library ignores a move to position 0 after a window resize.
+  const maxHeight = useWindowDimensions().height - insets.top - spacing.xxl;
+  const height = isFullHeight ? maxHeight : Math.min(contentHeight + HANDLE_HEIGHT + 2 * HANDLE_MARGIN, maxHeight);
   useBackButton(isOpen, onClose);
 
   useEffect(() => {
@@ -115,8 +116,9 @@ function PresentedSheet({ isOpen, onClose, title, isFullHeight = false, children
         accessibilityLabel={null}
         enablePanDownToClose
         enableDynamicSizing={!isFullHeight}
-        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={insets.top + spacing.xxl}
+        snapPoints={isFullHeight ? [maxHeight] : undefined}
+        maxDynamicContentSize={maxHeight}
+        topInset={insets.top}
         animationConfigs={ANIMATION_CONFIG}
         backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}

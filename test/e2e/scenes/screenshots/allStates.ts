@@ -6,7 +6,7 @@ import { SCENES } from '../catalogue';
 import { DEVICE_LOCALES, runScene } from '../support/scene';
 import { saveSettledScreenshot } from '../support/screenshot';
 
-/** Set VIEWPORTS to capture other sizes, as in `VIEWPORTS=360x640,800x1280`. */
+/** Set VIEWPORTS for other sizes, as in `360x640,800x1280`. From 900 wide, the preview shows its panel instead. */
 const VIEWPORTS = (process.env.VIEWPORTS ?? '390x844,320x568').split(',').map(parseViewport);
 
 function parseViewport(text: string) {
@@ -15,8 +15,7 @@ function parseViewport(text: string) {
   return { width, height };
 }
 
-// Each viewport has its own launch. After a resize, a sheet moves only once it has been measured again,
-// and a scroll view keeps the offset of the previous size.
+// Each viewport has its own launch: after a resize, a sheet moves late and a scroll view keeps its previous offset.
 for (const viewport of VIEWPORTS) {
   for (const language of LANGUAGES) {
     test.describe(`${language} ${viewport.width}`, () => {
