@@ -1,4 +1,4 @@
-import { type ReactNode, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
@@ -62,6 +62,13 @@ export function AmountField<Values extends FieldValues, Output>({
   const scrollToField = useScrollToField();
   const fieldRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
+
+  // The keypad stays in view while the form scrolls, so a key must bring the amount back.
+  const previousValueRef = useRef(value);
+  useEffect(() => {
+    if (value !== previousValueRef.current) scrollToField(fieldRef);
+    previousValueRef.current = value;
+  }, [value, scrollToField]);
 
   // Android keeps the keyboard of the previous field open when this one takes the focus, by a tap or from the form.
   useImperativeHandle(ref, () => ({

@@ -7,8 +7,8 @@ import { contentColumn, sizes, spacing } from '@/src/theme/tokens';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 
-/** Keeps the row above a field in view too. */
-const SCROLL_MARGIN = sizes.control + spacing.md;
+/** Keeps two rows above a field in view, such as the other amount of a transfer. */
+const SCROLL_MARGIN = 2 * (sizes.control + spacing.md);
 
 type ScrollToField = (fieldRef: RefObject<View | null>) => void;
 
