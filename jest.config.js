@@ -29,7 +29,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test of a worker transforms the whole app.
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1500MB',
+  // A worker grows with each test file. A larger one can outlast the 500 ms that Jest gives it to exit.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       ...sharedOptions,
