@@ -1,6 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 
 import { fillInput } from './support/forms';
+import { createPngFile, openFileChooser } from './support/receipts';
 import { getButton, getVisibleText, test } from './support/test';
 
 /**
@@ -69,4 +70,21 @@ test('a double tap on Save does not press the screen under the form', async ({ p
   await pressTwice(getButton(page, 'Save'), '#root:not(:has([aria-label="Save"]))');
   await expect(getButton(page, /^Shop till/)).toBeVisible();
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Accounts');
+});
+
+test("a double tap on a journal's add button does not switch the form's currency", async ({ page }) => {
+  await page.goto('/journal/AFN?sample=empty');
+  await pressTwice(getButton(page, 'Add expense').first(), '[aria-label="Save"]');
+  await getButton(page, 'Save').click({ trial: true });
+  await expect(page.getByRole('radio', { name: 'AFN' })).toBeChecked();
+});
+
+test(`a double tap on "Remove photo" does not switch the form's currency`, async ({ page }) => {
+  await page.goto('/expense/form?sample=empty');
+  const file = await createPngFile(page, { width: 40, height: 30 });
+  await (await openFileChooser(page)).setFiles(file);
+  await getButton(page, 'Receipt photo 1').click();
+  await pressTwice(getButton(page, 'Remove photo'), '#root:not(:has([aria-label="Remove photo"]))');
+  await getButton(page, 'Save').click({ trial: true });
+  await expect(page.getByRole('radio', { name: 'AFN' })).toBeChecked();
 });

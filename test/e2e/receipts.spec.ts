@@ -1,23 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { saveForm } from './support/forms';
+import { createPngFile, openFileChooser } from './support/receipts';
 import { getButton, reloadAtPath, test } from './support/test';
-
-async function createPngFile(page: Page, size: { width: number; height: number }) {
-  const dataUrl = await page.evaluate(({ width, height }) => {
-    const canvas = Object.assign(document.createElement('canvas'), { width, height });
-    canvas.getContext('2d')!.fillRect(0, 0, width / 2, height);
-    return canvas.toDataURL();
-  }, size);
-  return { name: 'bill.png', mimeType: 'image/png', buffer: Buffer.from(dataUrl.split(',')[1]!, 'base64') };
-}
-
-async function openFileChooser(page: Page) {
-  await getButton(page, 'Add receipt photo').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from gallery').click();
-  return fileChooser;
-}
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/journals?sample=empty');

@@ -68,12 +68,14 @@ export function FormScreen<Values extends FieldValues, Output>({
                 secondaryAction={secondaryAction}
                 onSave={onSave}
               />
-              {/* Mounts with the form, and again after each write. */}
+              {/* Mounts again after each write. */}
               {!actions.isWriting && <DoubleTapGuard />}
             </View>
           </View>
         </ScreenFooter>
       </KeyboardStickyView>
+      {/* A double tap that opens the form must not also change its amount or currency. */}
+      <DoubleTapGuard />
     </Screen>
   );
 }

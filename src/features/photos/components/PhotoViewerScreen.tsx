@@ -8,6 +8,7 @@ import { NotFoundScreen } from '@/src/features/shell/components/NotFoundScreen';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import { SystemBars } from '@/src/shared/layout/SystemBars';
+import { activateRootDoubleTapGuard } from '@/src/shared/ui/DoubleTapGuard';
 import { RoundButton } from '@/src/shared/ui/RoundButton';
 import { clearPhotoViewerRequest, type PhotoViewerRequest, usePhotoViewerRequest } from '@/src/stores/photoViewer';
 import { spacing } from '@/src/theme/tokens';
@@ -39,6 +40,7 @@ function PhotoViewer({ title, paths, initialPath, onRemove }: PhotoViewerRequest
 
   function removePhoto(): void {
     onRemove(selectedPath);
+    activateRootDoubleTapGuard();
     router.back();
   }
 
