@@ -13,11 +13,15 @@ function expectMinTargetSize(control: Locator, minSize: number) {
   return expect.poll(getShorterSide).toBeGreaterThanOrEqual(minSize);
 }
 
-test('the Expense form shows its main fields above full-size keys', async ({ page }) => {
+test('the Expense form shows its main fields above the keypad', async ({ page }) => {
   await openPath(page, '/expense/form');
   await expect(getButton(page, /Paid from/)).toBeInViewport(FULLY_VISIBLE);
   await expect(getButton(page, /Date/)).toBeInViewport(FULLY_VISIBLE);
   await expect(page.getByRole('textbox', { name: 'Description' })).toBeInViewport(FULLY_VISIBLE);
+});
+
+test('a keypad key keeps a touch target of 48', async ({ page }) => {
+  await openPath(page, '/expense/form');
   await expectMinTargetSize(getButton(page, '5'), 48);
 });
 
@@ -48,10 +52,13 @@ test('Save scrolls to an error that lies under the keypad', async ({ page }) => 
   await expect(message).toBeInViewport(FULLY_VISIBLE);
 });
 
-test('the grids with the most columns keep touch targets of 44', async ({ page }) => {
+test('a chart column keeps a touch target of 44', async ({ page }) => {
   await openPath(page, '/');
   await expectMinTargetSize(page.getByRole('radio', { name: /^January 2027/ }), 44);
-  await getButton(page, 'Add expense').click();
+});
+
+test('a calendar day keeps a touch target of 44', async ({ page }) => {
+  await openPath(page, '/expense/form');
   await getButton(page, /Date/).click();
   await expectMinTargetSize(getButton(page, '8 January 2027'), 44);
 });
