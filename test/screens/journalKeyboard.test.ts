@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { launchApp } from '../support/app';
 import { createTestBooks } from '../support/books';
+import { setKeyboardHeight } from '../support/keyboard';
 
 async function openJournal({ windowHeight = 568, isKeyboardVisible = true } = {}) {
   Dimensions.set({ window: { width: 320, height: windowHeight, scale: 2, fontScale: 1 } });
-  const keyboardState = { ...KeyboardController.state(), isVisible: isKeyboardVisible, height: 260 };
-  jest.mocked(useKeyboardState).mockImplementation((selectState) => selectState!(keyboardState));
+  setKeyboardHeight(isKeyboardVisible ? 260 : 0);
 
   const { services, addExpense } = await createTestBooks();
   await addExpense({ amount: 250_00 });

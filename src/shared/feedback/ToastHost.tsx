@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
 import { durations, spacing } from '@/src/theme/tokens';
 
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useBottomBarHeight } from '../layout/bottomBar';
 import { useOpenSheetHeight } from './Sheet';
 
@@ -19,7 +19,7 @@ const MIN_TOP_SPACE = 88;
 function useBottomOffset(): number {
   const insets = useSafeAreaInsets();
   const maxOffset = useWindowDimensions().height - insets.top - MIN_TOP_SPACE;
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const barOffset = Math.max(insets.bottom, keyboardHeight) + useBottomBarHeight();
   const sheetHeight = useOpenSheetHeight();
   return Math.min(sheetHeight > 0 ? sheetHeight : barOffset, maxOffset);

@@ -1,12 +1,13 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/src/theme/tokens';
 
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { Screen } from '../layout/Screen';
 import { ScreenFooter } from '../layout/ScreenFooter';
 import { ScreenHeader } from '../layout/ScreenHeader';
@@ -41,7 +42,7 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps & DiscardGuardProps<Values, Output>): ReactNode {
   const insets = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible && state.height > MAX_SHORTCUT_BAR_HEIGHT);
+  const isKeyboardVisible = useKeyboardHeight() > MAX_SHORTCUT_BAR_HEIGHT;
   const [buttonRowHeight, setButtonRowHeight] = useState<number>(sizes.control);
   const isKeypadVisible = Boolean(keypad) && !isKeyboardVisible;
   const isBesideKeypad = isKeypadVisible && isShortWindow;

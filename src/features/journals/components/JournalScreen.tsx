@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Currency } from '@/src/data/records';
 import type { ExpenseFilter } from '@/src/data/repositories/journal';
@@ -11,6 +10,7 @@ import { useCurrencies } from '@/src/providers/BooksContext';
 import { MessageState } from '@/src/shared/feedback/MessageState';
 import { Notice } from '@/src/shared/feedback/Notice';
 import { SearchInput } from '@/src/shared/forms/SearchInput';
+import { useKeyboardHeight } from '@/src/shared/hooks/useKeyboardHeight';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import { ScrollContent } from '@/src/shared/layout/ScrollContent';
@@ -49,7 +49,7 @@ function Journal({ currency, initialFilter }: JournalScreenProps & { currency: C
   const { summary } = query;
   const isJournalEmpty = summary?.expenseCount === 0 && isFilterEmpty(summary.filter);
   const { height, fontScale } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const isKeyboardVisible = keyboardHeight > 0;
   const areChipsHidden = isKeyboardVisible && height - keyboardHeight < MIN_HEIGHT_FOR_CHIPS * fontScale;
 
