@@ -1,6 +1,6 @@
 import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
-import { parseAmount } from '@/src/shared/lib/amountParser';
+import { type AmountFormat, parseSingleAmount } from '@/src/shared/lib/amountParser';
 import type { DateRange, IsoDate } from '@/src/shared/lib/isoDate';
 import type { Language } from '@/src/shared/lib/language';
 import { getCategoryName } from '@/src/shared/lib/recordNames';
@@ -33,6 +33,8 @@ interface SearchTerm {
 /** A filter whose search words have been matched against names, so that SQL alone selects its rows. */
 export interface ResolvedExpenseFilter extends Omit<ExpenseFilter, 'searchQuery'> {
   searchTerms: SearchTerm[];
+  /** Minor units, if the whole search is one amount, such as `12,5` or `500 AFN`. It matches without `searchTerms`. */
+  searchAmount: number | null;
   /** Days inside `range`. If present, SQLite seeks to these days instead of reading the whole range. */
   dates?: IsoDate[];
 }
@@ -71,16 +73,13 @@ function countMatchedNames({ categoryIds, vendorIds }: SearchTerm): number {
 }
 
 /** The term that matches the fewest names comes first, because SQLite stops at the first term that a row fails. */
-export function buildSearchTerms(searchQuery: string, names: SearchableNames, decimals: number): SearchTerm[] {
-  const searchTerms = [...new Set(getSearchWords(searchQuery))].map((word) => {
-    const parseResult = parseAmount(word, { decimals, units: [] });
-    return {
-      word,
-      amount: parseResult.isValid ? parseResult.amount : null,
-      categoryIds: findMatchingIds(names.categories, word),
-      vendorIds: findMatchingIds(names.vendors, word),
-    };
-  });
+export function buildSearchTerms(searchQuery: string, names: SearchableNames, format: AmountFormat): SearchTerm[] {
+  const searchTerms = [...new Set(getSearchWords(searchQuery))].map((word) => ({
+    word,
+    amount: parseSingleAmount(word, format),
+    categoryIds: findMatchingIds(names.categories, word),
+    vendorIds: findMatchingIds(names.vendors, word),
+  }));
   return searchTerms.sort((left, right) => countMatchedNames(left) - countMatchedNames(right));
 }
 
@@ -89,13 +88,21 @@ export function hasSearchSubstring(substring: string): SQL {
   return sql`instr(${expenses.searchText}, ${substring}) > 0`;
 }
 
+function hasAmount(amount: number | null): SQL | undefined {
+  return amount === null ? undefined : eq(expenses.amount, amount);
+}
+
 function buildTermCondition({ word, amount, categoryIds, vendorIds }: SearchTerm): SQL | undefined {
   return or(
-    amount === null ? undefined : eq(expenses.amount, amount),
+    hasAmount(amount),
     categoryIds.length === 0 ? undefined : inArray(expenses.categoryId, categoryIds),
     vendorIds.length === 0 ? undefined : inArray(expenses.vendorId, vendorIds),
     hasSearchSubstring(` ${word}`),
   );
+}
+
+function buildSearchCondition({ searchTerms, searchAmount }: ResolvedExpenseFilter): SQL | undefined {
+  return or(hasAmount(searchAmount), and(...searchTerms.map(buildTermCondition)));
 }
 
 export function buildFilterCondition(filter: ResolvedExpenseFilter): SQL | undefined {
@@ -104,6 +111,6 @@ export function buildFilterCondition(filter: ResolvedExpenseFilter): SQL | undef
     filter.dates ? inArray(expenses.date, [...new Set(filter.dates)]) : isInRange(expenses.date, filter.range),
     filter.categoryId === null ? undefined : eq(expenses.categoryId, filter.categoryId),
     filter.vendorId === null ? undefined : eq(expenses.vendorId, filter.vendorId),
-    ...filter.searchTerms.map(buildTermCondition),
+    buildSearchCondition(filter),
   );
 }

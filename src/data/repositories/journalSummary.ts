@@ -1,6 +1,8 @@
 import { count, lte, sql } from 'drizzle-orm';
 
+import { type AmountFormat, parseSingleAmount } from '@/src/shared/lib/amountParser';
 import type { Language } from '@/src/shared/lib/language';
+import { getAmountFormat } from '@/src/shared/lib/recordNames';
 
 import type { Database, Orm } from '../database';
 import { buildAmountSum } from '../expressions';
@@ -64,19 +66,20 @@ async function selectSearchResult(
 async function applyFilter(
   orm: Orm,
   filter: ExpenseFilter,
-  decimals: number,
+  amountFormat: AmountFormat,
   language: Language,
 ): Promise<FilterResult> {
   const { searchQuery, ...restrictions } = filter;
   if (searchQuery === '') {
-    const resolvedFilter = { ...restrictions, searchTerms: [] };
+    const resolvedFilter = { ...restrictions, searchTerms: [], searchAmount: null };
     return { ...(await selectTotal(orm, resolvedFilter)), resolvedFilter, correctedQuery: null };
   }
 
   const names = await selectSearchableNames(orm, language);
+  const searchAmount = parseSingleAmount(searchQuery, amountFormat);
   async function runSearch(correctedQuery: string | null): Promise<FilterResult> {
-    const searchTerms = buildSearchTerms(correctedQuery ?? searchQuery, names, decimals);
-    return { ...(await selectSearchResult(orm, { ...restrictions, searchTerms })), correctedQuery };
+    const searchTerms = buildSearchTerms(correctedQuery ?? searchQuery, names, amountFormat);
+    return { ...(await selectSearchResult(orm, { ...restrictions, searchTerms, searchAmount })), correctedQuery };
   }
 
   const typedResult = await runSearch(null);
@@ -100,7 +103,7 @@ export async function selectJournalSummary(
     currency,
     category: categoryId === null ? null : await selectCategory(orm, categoryId),
     vendor: vendorId === null ? null : await selectVendor(orm, vendorId),
-    ...(await applyFilter(orm, filter, currency.decimals, language)),
+    ...(await applyFilter(orm, filter, getAmountFormat(currency), language)),
   };
 }
 

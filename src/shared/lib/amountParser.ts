@@ -131,6 +131,13 @@ export function parseAmount(text: string, format: AmountFormat): AmountParseResu
   }
 }
 
+/** Returns the minor units of `text`, or null if it is refused or is an expression. */
+export function parseSingleAmount(text: string, format: AmountFormat): number | null {
+  const result = parseAmount(text, format);
+  const isExpression = /[+−×]/.test(normalizeText(text, format.units));
+  return result.isValid && !isExpression ? result.amount : null;
+}
+
 /** Returns `text` as the keypad would have typed it (`۱٬۸۰۰ * 4` is `1800×4`), or null if a number is malformed. */
 export function convertToKeypadText(text: string, units: readonly string[]): string | null {
   try {

@@ -77,15 +77,26 @@ describe('matching', () => {
     expect(await searchJournal('beans')).toEqual(buildExactResult('Beans'));
   });
 
-  test.each(['1300.5', '1,300.50', '۱٬۳۰۰٫۵'])('matches %s as the exact amount', async (query) => {
-    await books.addExpense({ description: 'Exact', amount: 1_300_50 });
-    await books.addExpense({ description: 'Near', amount: 1_300_55 });
-    expect(await searchJournal(query)).toEqual(buildExactResult('Exact'));
-  });
+  test.each(['1300.5', '1,300.50', '۱٬۳۰۰٫۵', '1300,5', '1 300.50', '1,300.50 AFN', 'Afs.1300.5', '۱٬۳۰۰٫۵۰ افغانی'])(
+    'matches %s as the exact amount',
+    async (query) => {
+      await books.addExpense({ description: 'Exact', amount: 1_300_50 });
+      await books.addExpense({ description: 'Near', amount: 1_300_55 });
+      expect(await searchJournal(query)).toEqual(buildExactResult('Exact'));
+    },
+  );
 
-  test.each(['13', '0', '1300.505', '9'.repeat(150)])('does not match the amount 1,300.50 with %s', async (query) => {
-    await books.addExpense({ amount: 1_300_50 });
-    expect(await searchJournal(query)).toEqual(NO_MATCH);
+  test.each(['13', '0', '1300.505', '1300.5 USD', '1301.5-1', '9'.repeat(150)])(
+    'does not match the amount 1,300.50 with %s',
+    async (query) => {
+      await books.addExpense({ amount: 1_300_50 });
+      expect(await searchJournal(query)).toEqual(NO_MATCH);
+    },
+  );
+
+  test('matches a description with a query that is also an amount', async () => {
+    await addDescriptions('12,5 kg of rice');
+    expect(await searchJournal('12,5')).toEqual(buildExactResult('12,5 kg of rice'));
   });
 });
 
