@@ -114,11 +114,11 @@ describe('archiving', () => {
     expect(await isArchived()).toBe(true);
   });
 
-  test('first says that a non-zero balance leaves cash on hand', async () => {
+  test('first says that a non-zero balance will be excluded from cash on hand', async () => {
     const { openDetail, isArchived } = await createTill();
     await openDetail();
     await pressMenuItem('Archive');
-    expect(screen.getByText(/1,000 AFN leaves cash on hand/)).toBeOnTheScreen();
+    expect(screen.getByText(/1,000 AFN will no longer count in cash on hand/)).toBeOnTheScreen();
     expect(await isArchived()).toBe(false);
   });
 

@@ -46,9 +46,10 @@ export const accounts = {
   },
   archive: {
     title: 'Archive {{name, isolate}}?',
-    message: 'Its balance of {{balance}} leaves cash on hand. Its history stays, and you can unarchive it at any time.',
+    message:
+      'Its balance of {{balance}} will no longer count in cash on hand. Its history stays, and you can unarchive it at any time.',
     debtMessage:
-      'Its balance of {{balance}} leaves cash on hand, which rises although the debt is not settled. Its history stays.',
+      'Its balance of {{balance}} will no longer reduce cash on hand, but the debt is not settled. Its history stays.',
     action: 'Archive account',
     done: 'Account archived',
     undone: 'Account unarchived',

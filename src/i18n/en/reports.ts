@@ -46,6 +46,8 @@ export const reports = {
     accountCaption: '{{type}} · {{currency}}',
     wholePeriod:
       'Whole period: opening balance {{openingBalance}}, deposits {{deposits}}, withdrawals {{withdrawals}}, closing balance {{closingBalance}}.',
+    wholePeriod_sarafi:
+      'Whole period: opening balance {{openingBalance}}, deposits {{deposits}}, withdrawals {{withdrawals}}, closing balance {{closingBalance}}.',
   },
   expenses: {
     title: 'Expense report',

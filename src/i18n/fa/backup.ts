@@ -62,7 +62,7 @@ export const backup: typeof english = {
   confirmReplace: {
     title: 'دفتر فعلی با بکاپ تبدیل شود؟',
     message: 'بکاپ {{date}} جای همه معلومات و عکس‌های فعلی سرجمع را می‌گیرد. این کار برگشت ندارد.',
-    confirm: 'تبدیل با بکاپ',
+    confirm: 'حذف دفتر فعلی و بازیابی',
   },
   comparison: {
     current: 'فعلی',

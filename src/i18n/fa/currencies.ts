@@ -2,7 +2,7 @@ import type { currencies as english } from '../en/currencies';
 
 export const currencies: typeof english = {
   title: 'واحدهای پول',
-  hint: 'هر واحد پول روزنامچه و مجموع جداگانه دارد. مبالغ هیچ‌وقت تبادله نمی‌شوند.',
+  hint: 'هر واحد پول روزنامچه و مجموع جداگانه دارد. سرجمع مبالغ را به واحد پول دیگر تبدیل نمی‌کند.',
   add: 'افزودن واحد پول',
   newTitle: 'واحد پول جدید',
   editTitle: 'اصلاح واحد پول',

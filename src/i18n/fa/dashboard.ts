@@ -33,6 +33,6 @@ export const dashboard: typeof english = {
   noExpenses: {
     title: 'ببینید پول کجا مصرف می‌شود',
     message: 'مصارف خود را ثبت کنید تا هر ماه را به تفکیک کتگوری اینجا ببینید.',
-    action: 'ثبت مصرف',
+    action: 'افزودن مصرف جدید',
   },
 };

@@ -11,7 +11,7 @@ export const entries: typeof english = {
   },
   expense: 'مصرف',
   saved: '{{kind}} ثبت شد',
-  balanceAfter: 'بیلانس بعدی:',
+  balanceAfter: 'بیلانس بعد از معامله:',
   negativeWarning: 'با این معامله بیلانس منفی می‌شود. باز هم می‌توانید ثبت کنید.',
   alreadyNegativeWarning: 'با این معامله بیلانس {{name, isolate}} بیشتر منفی می‌شود. باز هم می‌توانید ثبت کنید.',
   namedNegativeWarning: 'با این معامله بیلانس {{name, isolate}} منفی می‌شود. باز هم می‌توانید ثبت کنید.',

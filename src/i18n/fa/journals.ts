@@ -23,7 +23,7 @@ export const journals: typeof english = {
   empty: {
     title: 'هنوز مصرفی ثبت نشده',
     message: 'هر چه به این واحد پول مصرف کنید، روز به روز اینجا می‌آید.',
-    action: 'ثبت مصرف',
+    action: 'افزودن مصرف جدید',
   },
   noMatch: {
     title: 'مصرفی پیدا نشد',

@@ -48,6 +48,8 @@ export const reports: typeof english = {
     accountCaption: '{{type}}، {{currency}}',
     wholePeriod:
       'تمام دوره: بیلانس ابتدایی {{openingBalance}}، دریافت‌ها {{deposits}}، برداشت‌ها {{withdrawals}}، بیلانس نهایی {{closingBalance}}',
+    wholePeriod_sarafi:
+      'تمام دوره: بیلانس ابتدایی {{openingBalance}}، مجموع رسید {{deposits}}، مجموع برد {{withdrawals}}، بیلانس نهایی {{closingBalance}}',
   },
   expenses: {
     title: 'راپور مصارف',

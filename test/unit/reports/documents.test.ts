@@ -100,6 +100,14 @@ describe('statement', () => {
     await insertEntries(books, accountId, createRowLabels(entryCount));
     expect(parseTexts(await books.renderStatement(accountId, null))[0]).toBe(expectedOverline);
   });
+
+  test("uses only the exchanger's Dari terms in a part of an exchanger's statement", async () => {
+    const books = await createPrintableBooks('fa');
+    const accountId = await books.addAccount({ type: 'sarafi' });
+    await insertEntries(books, accountId, createRowLabels(1001));
+    const text = parseTexts(await books.renderStatement(accountId, null)).join(' ');
+    expect(new Set(text.match(/دریافت|برداشت|رسید|برد/g))).toEqual(new Set(['رسید', 'برد']));
+  });
 });
 
 describe('expense report', () => {

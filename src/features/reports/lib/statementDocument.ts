@@ -34,6 +34,7 @@ function buildEntryRow(row: StatementRow, account: Account, context: DocumentCon
 function describeWholePeriod(statement: Statement, { language, t }: DocumentContext): string {
   const formatFigure = (amount: number): string => formatAmount(amount, statement.currency.decimals, language);
   return t('reports.statement.wholePeriod', {
+    context: statement.account.type,
     openingBalance: formatFigure(statement.openingBalance),
     deposits: formatFigure(statement.deposits),
     withdrawals: formatFigure(statement.withdrawals),
