@@ -40,7 +40,7 @@ export interface PagedQuery<Page> extends QueryStatus {
   loadNextPage(): void;
 }
 
-/** A live query that reads page by page. `previousPage` is null for the first page, and `nextCursor` on the last. */
+/** A live query that reads pages until one has a null `nextCursor`. `previousPage` is null for the first page. */
 export function usePagedQuery<Page extends { nextCursor: object | null }>(
   queryKey: QueryKey,
   readPage: (database: Database, previousPage: Page | null) => Promise<Page>,

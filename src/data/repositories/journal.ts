@@ -13,8 +13,6 @@ import { type JournalSummary, selectJournalSummary } from './journalSummary';
 import { selectPeriodSpending, selectSpending, type Spending } from './spending';
 import type { RowWindow } from './statement';
 
-export type { ExpenseFilter };
-
 export const JOURNAL_PAGE_SIZE = 50;
 
 /** The position of a row in a journal. */

@@ -11,7 +11,6 @@ import { Icon } from '../ui/Icon';
 const APPEARANCES = {
   info: { icon: 'information-outline', foreground: 'secondaryText', background: 'primaryTint' },
   warning: { icon: 'alert-outline', foreground: 'warning', background: 'warningTint' },
-  error: { icon: 'alert-circle-outline', foreground: 'negative', background: 'negativeTint' },
 } as const;
 
 /** An inline message that blocks nothing. */

@@ -8,7 +8,6 @@ import { ListRow } from './ListRow';
 
 interface ToggleRowProps {
   title: string;
-  subtitle?: string;
   leading?: ReactNode;
   isOn: boolean;
   onChange(isOn: boolean): void;

@@ -1,4 +1,5 @@
-import { type ExpenseFilter, getJournalPage } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
+import { getJournalPage } from '@/src/data/repositories/journal';
 import { getJournalSummary } from '@/src/data/repositories/journalSummary';
 import { getVendorProfile } from '@/src/data/repositories/vendorTotals';
 import { createEmptyFilter } from '@/src/features/journals/lib/emptyFilter';

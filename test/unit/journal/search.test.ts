@@ -1,6 +1,7 @@
 import { setCategoryArchived } from '@/src/data/repositories/categories';
 import { updateExpense } from '@/src/data/repositories/expenses';
-import { type ExpenseFilter, getJournalExport } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
+import { getJournalExport } from '@/src/data/repositories/journal';
 import { setVendorArchived, updateVendor } from '@/src/data/repositories/vendors';
 import { createEmptyFilter } from '@/src/features/journals/lib/emptyFilter';
 import { getRowWindow } from '@/src/features/reports/lib/parts';

@@ -1,4 +1,5 @@
-import { type ExpenseFilter, getJournalExport } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
+import { getJournalExport } from '@/src/data/repositories/journal';
 import { getReport } from '@/src/data/repositories/report';
 import { getStatement } from '@/src/data/repositories/statement';
 import { parseFilterParams } from '@/src/features/journals/lib/filterParams';

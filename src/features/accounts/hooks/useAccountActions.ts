@@ -58,8 +58,8 @@ export function useAccountActions(): AccountActions {
   async function deleteAndClose(accountId: string): Promise<void> {
     setIsDeleting(true);
     const hasSucceeded = await runWrite((database) => deleteAccount(database, accountId), t('accounts.delete.done'));
-    setIsDeleting(hasSucceeded);
-    if (hasSucceeded && navigation.isFocused()) router.back();
+    if (!hasSucceeded) setIsDeleting(false);
+    else if (navigation.isFocused()) router.back();
   }
 
   async function removeAccount(account: AccountWithBalance, entryCount: number): Promise<void> {

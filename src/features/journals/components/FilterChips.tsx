@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ExpenseFilter } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
 import { useCategories } from '@/src/features/categories/hooks/useCategories';
 import { VendorSheet } from '@/src/features/vendors/components/VendorSheet';
 import { useVendors } from '@/src/features/vendors/hooks/useVendors';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Currency } from '@/src/data/records';
-import type { ExpenseFilter } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
 import { NotFoundScreen } from '@/src/features/shell/components/NotFoundScreen';
 import { useCurrencies } from '@/src/providers/BooksContext';
 import { MessageState } from '@/src/shared/feedback/MessageState';

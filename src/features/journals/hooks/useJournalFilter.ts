@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import type { ExpenseFilter } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
 
 import { createEmptyFilter } from '../lib/emptyFilter';
 

@@ -1,4 +1,4 @@
-import type { ExpenseFilter } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
 
 /** Returns the filter that matches every expense of one journal. */
 export function createEmptyFilter(currencyCode: string): ExpenseFilter {

@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from '@/src/data/fields';
-import type { ExpenseFilter } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
 import { parseRangeParams } from '@/src/shared/lib/rangeParams';
 
 export type FilterParams = {

@@ -14,9 +14,13 @@ export function useAppLock(): LockStatus {
   const status = useLockStatus();
 
   // The store outlives the React tree when Android destroys the activity. The next tree must start locked.
-  useLayoutEffect(() => resetLockState, []);
+  useLayoutEffect(() => {
+    return () => resetLockState();
+  }, []);
   // The camera call of a destroyed activity never settles, and would exempt every later departure from the lock.
-  useLayoutEffect(() => clearSystemUiRequests, []);
+  useLayoutEffect(() => {
+    return () => clearSystemUiRequests();
+  }, []);
 
   useLayoutEffect(() => {
     dispatchLockEvent(lockEnabled ? 'enabled' : 'disabled', services);

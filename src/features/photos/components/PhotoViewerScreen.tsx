@@ -20,7 +20,9 @@ import { ZoomablePhoto } from './ZoomablePhoto';
 /** Shows what `openPhotoViewer` requested. It is dark in both themes. */
 export function PhotoViewerScreen(): ReactNode {
   const request = usePhotoViewerRequest();
-  useEffect(() => clearPhotoViewerRequest, []);
+  useEffect(() => {
+    return () => clearPhotoViewerRequest();
+  }, []);
 
   if (!request) return <NotFoundScreen />;
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ExpenseFilter } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
 import { QueryContent } from '@/src/shared/feedback/QueryContent';
 import { SummaryPlaceholder } from '@/src/shared/feedback/SummaryPlaceholder';
 import { Screen } from '@/src/shared/layout/Screen';

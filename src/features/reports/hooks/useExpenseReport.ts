@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { type ExpenseFilter, getJournalExport } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
+import { getJournalExport } from '@/src/data/repositories/journal';
 import { useLiveQuery } from '@/src/providers/queries';
 import { useLanguage } from '@/src/stores/language';
 

@@ -1,4 +1,5 @@
-import type { ExpenseFilter, JournalExport, JournalRow } from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
+import type { JournalExport, JournalRow } from '@/src/data/repositories/journal';
 import type { DateLabelContext } from '@/src/shared/lib/dateFormat';
 import { formatDecimal } from '@/src/shared/lib/digits';
 import { isolateText, joinCaptionParts } from '@/src/shared/lib/direction';
