@@ -22,6 +22,7 @@ export const TEXT_LIMITS = {
   vendorName: 60,
 } as const;
 
+export const MAX_CURRENCY_DECIMALS = 3;
 export const MAX_RECEIPT_COUNT = 3;
 
 export function createOptionalTextField(maxLength: number): z.ZodString {

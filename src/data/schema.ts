@@ -4,7 +4,7 @@ import { type AnySQLiteColumn, check, index, integer, sqliteTable, text, uniqueI
 import { LANGUAGES } from '@/src/shared/lib/language';
 import { MAX_AMOUNT } from '@/src/shared/lib/money';
 
-import { ACCOUNT_TYPES, ENTRY_KINDS, TEXT_LIMITS, THEME_PREFERENCES } from './fields';
+import { ACCOUNT_TYPES, ENTRY_KINDS, MAX_CURRENCY_DECIMALS, TEXT_LIMITS, THEME_PREFERENCES } from './fields';
 import type { CategoryIcon, CategoryPresetKey, CurrencyPresetKey } from './presets';
 import { buildSignedAmount } from './signedAmount';
 
@@ -36,7 +36,7 @@ export const currencies = sqliteTable(
   (table) => [
     check('currencies_code', sql`${hasLength(table.code, 3, 5)} and ${table.code} = upper(${table.code})`),
     check('currencies_name', hasLength(table.name, 1, TEXT_LIMITS.currencyName)),
-    check('currencies_decimals', isBetween(table.decimals, 0, 3)),
+    check('currencies_decimals', isBetween(table.decimals, 0, MAX_CURRENCY_DECIMALS)),
   ],
 );
 

@@ -37,3 +37,7 @@ export function runWhenUnlocked(callback: () => void): void {
     callback();
   });
 }
+
+export function waitUntilUnlocked(): Promise<void> {
+  return new Promise((resolve) => runWhenUnlocked(resolve));
+}

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { isContentHidden, runWhenUnlocked } from './lock';
+import { isContentHidden, waitUntilUnlocked } from './lock';
 
 const useSystemUiStore = create<{ openRequests: symbol[] }>(() => ({ openRequests: [] }));
 
@@ -26,7 +26,7 @@ export function subscribeToSystemUiRequests(listener: () => void): () => void {
  */
 export async function trackSystemUi<Result>(operation: () => Promise<Result>): Promise<Result> {
   // A PDF or a backup can become ready under the lock, and its share sheet would open above it.
-  if (isContentHidden()) await new Promise<void>((resolve) => runWhenUnlocked(resolve));
+  if (isContentHidden()) await waitUntilUnlocked();
   const request = Symbol();
   useSystemUiStore.setState(({ openRequests }) => ({ openRequests: [...openRequests, request] }));
   try {

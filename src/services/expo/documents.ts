@@ -3,13 +3,14 @@ import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { BINARY_MIME_TYPE, type Documents, type PickedDirectory, type PickedFile } from '../documents';
+import { hasErrorCode } from './errorCode';
 import { appendToLocalFile, expoFileStore } from './fileStore';
 
 const COPY_CHUNK_SIZE = 4 * 1024 * 1024;
 /** The name of a copy until it is verified, so that what a kill leaves does not look like a backup. */
 const PARTIAL_FILE_NAME = 'incomplete.partial';
 /** The codes of Android and of iOS. */
-const CANCELLATION_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 /**
  * Android's picker copies on the main thread, which would freeze the app for a large file. But `File.copy` reads
@@ -83,7 +84,7 @@ async function pickDirectory(): Promise<PickedDirectory | null> {
   try {
     return createPickedDirectory(await Directory.pickDirectoryAsync());
   } catch (error) {
-    if (error instanceof Error && 'code' in error && CANCELLATION_CODES.includes(error.code)) return null;
+    if (hasErrorCode(error, ...CANCELLATION_CODES)) return null;
     throw error;
   }
 }

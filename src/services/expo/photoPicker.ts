@@ -17,6 +17,7 @@ import {
   type PhotoPicker,
   type PickedPhoto,
 } from '../photoPicker';
+import { hasErrorCode } from './errorCode';
 
 // At quality 1 Android's picker copies the file without decoding it, so the photo is compressed only once.
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
@@ -27,8 +28,7 @@ async function launchCamera(): Promise<ImagePickerResult> {
     return await launchCameraAsync(PICKER_OPTIONS);
   } catch (error) {
     // Android 7 to 9 also asks for storage access at this point.
-    const isDenied = error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
-    throw isDenied ? new CameraPermissionError() : error;
+    throw hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS') ? new CameraPermissionError() : error;
   }
 }
 

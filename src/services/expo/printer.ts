@@ -7,6 +7,7 @@ import { FONT_ASSETS } from '@/src/theme/fontAssets';
 import { fontFamilies } from '@/src/theme/typography';
 
 import { PAPER, type Printer } from '../printer';
+import { hasErrorCode } from './errorCode';
 import { expoFileStore } from './fileStore';
 import { moveToSharedDirectory } from './sharedFiles';
 
@@ -17,10 +18,6 @@ async function readAssetAsBase64(assetId: number): Promise<string> {
   const { localUri } = await Asset.fromModule(assetId).downloadAsync();
   if (localUri === null) throw new Error(`asset must have a localUri, received null for assetId=${assetId}`);
   return new File(localUri).base64();
-}
-
-function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === IOS_CANCELLATION_CODE;
 }
 
 export const expoPrinter: Printer = {
@@ -51,7 +48,7 @@ export const expoPrinter: Printer = {
       // Android resolves before its print dialog has read the file.
       await printAsync({ uri: await moveToSharedDirectory(fileName) });
     } catch (error) {
-      if (!isCancellation(error)) throw error;
+      if (!hasErrorCode(error, IOS_CANCELLATION_CODE)) throw error;
     }
   },
 };

@@ -1,11 +1,7 @@
 import * as fc from 'fast-check';
 
-import {
-  type ExpenseFilter,
-  getJournalExport,
-  getJournalPage,
-  JOURNAL_PAGE_SIZE,
-} from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
+import { getJournalExport, getJournalPage, JOURNAL_PAGE_SIZE } from '@/src/data/repositories/journal';
 import {
   countExpensesOutsideRange,
   getJournalSummary,

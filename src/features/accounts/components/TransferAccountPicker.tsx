@@ -6,7 +6,7 @@ import { OptionSheet } from '@/src/shared/forms/OptionSheet';
 import { AppText } from '@/src/shared/ui/AppText';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Touchable } from '@/src/shared/ui/Touchable';
-import { sizes, spacing } from '@/src/theme/tokens';
+import { MIN_REGULAR_WINDOW_WIDTH, sizes, spacing } from '@/src/theme/tokens';
 
 import { useAccountOptions } from '../hooks/useAccountOptions';
 import { getAccountById } from '../lib/transferSides';
@@ -14,9 +14,6 @@ import { AccountTile } from './AccountTile';
 
 /** Below this width, which grows with the system text size, the amount beside the picker moves to its own line. */
 const MIN_NAME_WIDTH = 100;
-
-/** In a narrower window, the tile gives its space to the name. */
-const MIN_TILE_WINDOW_WIDTH = 360;
 
 interface TransferAccountPickerProps {
   label: string;
@@ -29,7 +26,7 @@ export function TransferAccountPicker({ label, account, accounts, onSelect }: Tr
   const { width, fontScale } = useWindowDimensions();
   const options = useAccountOptions(accounts);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const showTile = width >= MIN_TILE_WINDOW_WIDTH;
+  const showTile = width >= MIN_REGULAR_WINDOW_WIDTH;
   const flexBasis = MIN_NAME_WIDTH * fontScale + (showTile ? sizes.iconTile + spacing.md : 0);
 
   return (

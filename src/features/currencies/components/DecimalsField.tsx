@@ -3,6 +3,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CURRENCY_DECIMALS } from '@/src/data/fields';
 import { useFieldStyles } from '@/src/shared/forms/fieldStyles';
 import { SectionHeader } from '@/src/shared/layout/SectionHeader';
 import { localizeDigits } from '@/src/shared/lib/digits';
@@ -14,7 +15,7 @@ import { useLanguage } from '@/src/stores/language';
 
 import type { CurrencyFormValues } from '../lib/currencyFormValues';
 
-const DECIMAL_COUNTS = [0, 1, 2, 3];
+const DECIMAL_COUNTS = Array.from({ length: MAX_CURRENCY_DECIMALS + 1 }, (_, decimals) => decimals);
 const EXAMPLE_MAJOR_UNITS = 1250;
 
 export function DecimalsField({ control }: { control: Control<CurrencyFormValues> }): ReactNode {

@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Currency } from '@/src/data/records';
 import type { JournalPageRow } from '@/src/data/repositories/journal';
-import { isolateText, joinCaptionParts } from '@/src/shared/lib/direction';
-import { getCategoryName } from '@/src/shared/lib/recordNames';
 import { Icon } from '@/src/shared/ui/Icon';
 import { IconTile } from '@/src/shared/ui/IconTile';
 import { ListRow } from '@/src/shared/ui/ListRow';
@@ -14,23 +12,23 @@ import { Money } from '@/src/shared/ui/Money';
 import { useLanguage } from '@/src/stores/language';
 import { spacing } from '@/src/theme/tokens';
 
+import { getExpenseDescription } from '../lib/expenseDescription';
+
 interface ExpenseRowProps {
   row: JournalPageRow;
   currency: Currency;
   showVendorName: boolean;
 }
 
-/** An expense without a description takes its category's name as the title. */
 export function ExpenseRow({ row, currency, showVendorName }: ExpenseRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { description, category } = row;
-  const categoryName = getCategoryName(category, language);
+  const vendorName = showVendorName ? row.vendorName : null;
 
   return (
     <ListRow
-      title={isolateText(description || categoryName, language)}
-      subtitle={joinCaptionParts([description ? categoryName : null, showVendorName ? row.vendorName : null], language)}
+      {...getExpenseDescription({ description, category, vendorName }, language)}
       leading={<IconTile icon={category.icon} hexColor={category.color} />}
       trailing={
         <View style={styles.trailing}>

@@ -13,11 +13,9 @@ import { getCategoryName } from '@/src/shared/lib/recordNames';
 import { Chip } from '@/src/shared/ui/Chip';
 import { ChipGroup } from '@/src/shared/ui/ChipGroup';
 import { IconTile } from '@/src/shared/ui/IconTile';
+import { MIN_REGULAR_WINDOW_WIDTH } from '@/src/theme/tokens';
 
 import type { FilterChanges } from '../hooks/useJournalFilter';
-
-/** In a narrower window, the three chips fit on one line only without their chevrons. */
-const MIN_CHEVRON_WINDOW_WIDTH = 360;
 
 interface FilterChipsProps {
   filter: ExpenseFilter;
@@ -35,7 +33,8 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
   const categories = sortArchivedLast(useCategories().data ?? []);
   const vendors = sortArchivedLast(useVendors().data ?? []);
   const [openSheet, setOpenSheet] = useState<'range' | 'category' | 'vendor' | null>(null);
-  const trailingIcon = useWindowDimensions().width >= MIN_CHEVRON_WINDOW_WIDTH ? 'chevron-down' : undefined;
+  // In a narrow window, the three chips fit on one line only without their chevrons.
+  const trailingIcon = useWindowDimensions().width >= MIN_REGULAR_WINDOW_WIDTH ? 'chevron-down' : undefined;
   const closeSheet = (): void => setOpenSheet(null);
 
   const categoryOptions = categories.map((category) => ({

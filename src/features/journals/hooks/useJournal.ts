@@ -1,10 +1,6 @@
 import type { Database } from '@/src/data/database';
-import {
-  type ExpenseFilter,
-  getJournalPage,
-  type JournalPage,
-  type JournalPageRow,
-} from '@/src/data/repositories/journal';
+import type { ExpenseFilter } from '@/src/data/repositories/expenseFilter';
+import { getJournalPage, type JournalPage, type JournalPageRow } from '@/src/data/repositories/journal';
 import { getJournalSummary, type JournalSummary } from '@/src/data/repositories/journalSummary';
 import { usePagedQuery } from '@/src/providers/queries';
 import type { QueryStatus } from '@/src/shared/feedback/QueryErrorState';

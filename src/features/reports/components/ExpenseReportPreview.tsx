@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CurrencyTile } from '@/src/features/currencies/components/CurrencyTile';
+import { getExpenseDescription } from '@/src/features/journals/lib/expenseDescription';
 import { MessageState } from '@/src/shared/feedback/MessageState';
 import { useDateLabelContext } from '@/src/shared/hooks/useDateContext';
 import { formatRangeLabel } from '@/src/shared/lib/dateFormat';
-import { isolateText, joinCaptionParts } from '@/src/shared/lib/direction';
+import { joinCaptionParts } from '@/src/shared/lib/direction';
 import { getCategoryName, getCurrencyName } from '@/src/shared/lib/recordNames';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
@@ -35,16 +36,12 @@ export function ExpenseReportPreview({ report, onSelectPart }: ExpenseReportPrev
   return (
     <DayGroupedList
       rows={rows}
-      renderRow={({ description, category, vendorName, amount }) => {
-        const categoryName = getCategoryName(category, language);
-        return (
-          <ListRow
-            title={isolateText(description || categoryName, language)}
-            subtitle={joinCaptionParts([description && categoryName, vendorName], language)}
-            trailing={<Money amount={amount} currency={currency} showUnit={false} />}
-          />
-        );
-      }}
+      renderRow={(row) => (
+        <ListRow
+          {...getExpenseDescription(row, language)}
+          trailing={<Money amount={row.amount} currency={currency} showUnit={false} />}
+        />
+      )}
       header={
         <View style={styles.header}>
           <PartSelector position={getPartPosition(offset, spending.expenseCount)} onSelect={onSelectPart} />

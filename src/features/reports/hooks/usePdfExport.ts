@@ -6,7 +6,7 @@ import { useServices } from '@/src/providers/ServicesContext';
 import { PDF_MIME_TYPE } from '@/src/services/printer';
 import { showToast } from '@/src/shared/feedback/toast';
 import { useDateLabelContext } from '@/src/shared/hooks/useDateContext';
-import { runWhenUnlocked } from '@/src/stores/lock';
+import { waitUntilUnlocked } from '@/src/stores/lock';
 import { trackSystemUi } from '@/src/stores/systemUi';
 
 import type { DocumentContext, PdfDocument } from '../lib/pdf/pdfDocument';
@@ -58,7 +58,7 @@ export function usePdfExport(buildDocument: BuildDocument): PdfExport {
     setPhase('rendering');
     const fileName = await waitWithTimeout(createPdf(), RENDER_TIMEOUT_MS);
     // The user may have left meanwhile. A system sheet would show the PDF above the lock, or above another screen.
-    await new Promise<void>((resolve) => runWhenUnlocked(resolve));
+    await waitUntilUnlocked();
     if (!navigation.isFocused()) return;
     setPhase('presenting');
     await trackSystemUi(() =>
