@@ -276,11 +276,17 @@ describe('from other screens', () => {
     expect(screen.queryByText('Time for a backup')).toBeNull();
   });
 
-  test('the Settings row gives the age of the last backup, and opens the screen', async () => {
+  test('the Settings row gives the age of the last backup', async () => {
     const { database, services } = await createTestBooks();
     await updateSettings(database, { lastBackupAt: new Date(2027, 0, 5, 23).toISOString() });
+    await launchApp(services, '/settings');
+    expect(await screen.findByText('Last made 3 days ago')).toBeOnTheScreen();
+  });
+
+  test('the Settings row opens the backup screen', async () => {
+    const { services } = await createTestBooks();
     const app = await launchApp(services, '/settings');
-    await pressControl('Last made 3 days ago');
+    await pressControl('Backup and restore');
     expect(app.getPathname()).toBe('/backup');
   });
 });
