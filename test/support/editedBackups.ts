@@ -24,15 +24,15 @@ export async function editBackup(bytes: Uint8Array, edit: (backup: EditableBacku
   const { batches, ...header }: { batches: Batch[] } = JSON.parse(await zip.file('backup.json')!.async('string'));
   const tables = batches.map(({ table, columns, rows }) => ({
     table,
-    columns,
     records: rows.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]]))),
   }));
 
   edit({ zip, header, getRecords: (tableName) => tables.find(({ table }) => table === tableName)!.records });
 
-  const lines = tables.map(({ table, columns, records }) =>
-    JSON.stringify({ table, columns, rows: records.map((record) => columns.map((column) => record[column])) }),
-  );
+  const lines = tables.map(({ table, records }) => {
+    const columns = Object.keys(records[0]!);
+    return JSON.stringify({ table, columns, rows: records.map((record) => columns.map((column) => record[column])) });
+  });
   return packZip(
     zip.file('backup.json', `${JSON.stringify(header).slice(0, -1)},"batches":[\n${lines.join('\n,')}\n]}`),
   );

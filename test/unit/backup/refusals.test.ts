@@ -145,6 +145,7 @@ describe('invalid records', () => {
     ['expenses', 1, { categoryId: UNKNOWN_ID }, 'reference'],
     ['expenses', 1, { vendorId: UNKNOWN_ID }, 'reference'],
     ['accounts', 0, { currencyCode: 'EUR' }, 'reference'],
+    ['accounts', 0, { accountNumber: '123' }, 'accountNumber'],
     ['currencies', 0, { lastPaymentAccountId: UNKNOWN_ID }, 'lastPaymentAccountId'],
     ['categories', 0, { archived: true }, 'active category'],
     ['vendors', 0, { photoPath: '../x' }, 'photoPath'],

@@ -28,15 +28,16 @@ const headerSchema = z.object({
 
 const batchSchema = z.object({ table: z.string(), columns: z.array(z.string()), rows: z.array(z.array(z.unknown())) });
 
+/** Strict, so that an unknown table or column is refused instead of dropped. */
 const recordsSchema = z
   .object({
-    currencies: z.array(currencySchema).default([]),
-    accounts: z.array(accountSchema).default([]),
-    categories: z.array(categorySchema).default([]),
-    vendors: z.array(vendorSchema).default([]),
-    expenses: z.array(expenseSchema).default([]),
-    entries: z.array(entrySchema).default([]),
-    receiptPhotos: z.array(receiptPhotoSchema).default([]),
+    currencies: z.array(currencySchema.strict()).default([]),
+    accounts: z.array(accountSchema.strict()).default([]),
+    categories: z.array(categorySchema.strict()).default([]),
+    vendors: z.array(vendorSchema.strict()).default([]),
+    expenses: z.array(expenseSchema.strict()).default([]),
+    entries: z.array(entrySchema.strict()).default([]),
+    receiptPhotos: z.array(receiptPhotoSchema.strict()).default([]),
   })
   .strict();
 
