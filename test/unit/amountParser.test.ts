@@ -22,9 +22,12 @@ test.each(cases)('reads $input in $currency as $expected', ({ input, currency, d
   );
 });
 
-test.each(['500 afn', 'AFN 500', '؋ ۵۰۰', '500 Afs', '۵۰۰ افغاني'])('ignores the unit in %s', (text) => {
-  expect(parseAmount(text, AFN)).toEqual({ isValid: true, amount: 500_00 });
-});
+test.each(['500 afn', 'AFN 500', '؋ ۵۰۰', '500 Afs', '۵۰۰ افغاني', '۵۰۰ افغانۍ', '500\tAFN'])(
+  'ignores the unit in %s',
+  (text) => {
+    expect(parseAmount(text, AFN)).toEqual({ isValid: true, amount: 500_00 });
+  },
+);
 
 test.each(['Afs.50', 'Af. 50', '50 Afs.'])('reads the point in %s as part of the abbreviated unit', (text) => {
   expect(parseAmount(text, AFN)).toEqual({ isValid: true, amount: 50_00 });
@@ -66,6 +69,14 @@ test.each([
   ['1.300×2', 'too_many_decimals'],
   ['9999999×9999999', 'too_large'],
 ])('refuses the expression %s as %s', (text, reason) => {
+  expect(parseAmount(text, AFN)).toEqual({ isValid: false, reason });
+});
+
+test.each([
+  ['500\n200', 'not_a_number'],
+  ['500\t200', 'not_a_number'],
+  ['1,300 500', 'invalid_grouping'],
+])('refuses the two amounts in %j as %s', (text, reason) => {
   expect(parseAmount(text, AFN)).toEqual({ isValid: false, reason });
 });
 

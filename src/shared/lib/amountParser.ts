@@ -1,4 +1,5 @@
 import { convertToAsciiDigits } from './digits';
+import { convertToDariLetters } from './letters';
 import { MAX_AMOUNT } from './money';
 
 export const MAX_AMOUNT_TEXT_LENGTH = 120;
@@ -32,11 +33,9 @@ class AmountRefusalError extends Error {
 
 /** Returns `text` in lower case, with ASCII digits, Dari letters, single spaces and no format character. */
 function normalizeCharacters(text: string): string {
-  return convertToAsciiDigits(text)
+  return convertToDariLetters(convertToAsciiDigits(text))
     .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .replaceAll('ي', 'ی')
-    .replaceAll('ك', 'ک')
+    .replace(/\p{Zs}+/gu, ' ')
     .toLowerCase()
     .trim();
 }
@@ -68,7 +67,8 @@ function removeGrouping(operand: string): string {
   if (!/^[\d,،٬ ]*(\.\d*)?$/.test(operand) || !/\d/.test(operand)) throw new AmountRefusalError('not_a_number');
   if (/^\d+[,،]\d{1,2}$/.test(operand)) return operand.replace(/[,،]/, '.');
 
-  const grouped = operand.replace(/[،٬ ]/g, ',');
+  // One number has one kind of separator: `1,300 500` is two amounts.
+  const grouped = /[,،٬]/.test(operand) ? operand.replace(/[،٬]/g, ',') : operand.replaceAll(' ', ',');
   if (!/^(\d*|[1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d{2})+,\d{3})(\.\d*)?$/.test(grouped)) {
     throw new AmountRefusalError('invalid_grouping');
   }

@@ -1,36 +1,15 @@
 import { convertToAsciiDigits } from './digits';
+import { convertToDariLetters } from './letters';
 
-/** Each Dari letter, with the Arabic, Urdu and Pashto letters that are typed for it. */
-const LETTER_VARIANTS = {
-  ی: 'يىېۍےئ',
-  ک: 'ك',
-  گ: 'ګ',
-  ه: 'ةۀہھە',
-  ا: 'ٱ',
-  ت: 'ټٹ',
-  د: 'ډڈ',
-  ر: 'ړڑ',
-  ن: 'ڼ',
-  ش: 'ښ',
-  ژ: 'ږ',
-  چ: 'څ',
-  ج: 'ځ',
-};
-
-const LETTERS_BY_VARIANT = new Map(
-  Object.entries(LETTER_VARIANTS).flatMap(([letter, variants]) => [...variants].map((variant) => [variant, letter])),
-);
-const VARIANT_PATTERN = new RegExp(`[${Object.values(LETTER_VARIANTS).join('')}]`, 'g');
 const WRITTEN_WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
 /** Returns the normalized words of `text`. A decimal number stays one word. */
 export function getSearchWords(text: string): string[] {
-  const normalized = convertToAsciiDigits(text.normalize('NFKD'))
+  const normalized = convertToDariLetters(convertToAsciiDigits(text.normalize('NFKD')))
     .replaceAll('\u200c', ' ')
     .replace(/[\p{M}\p{Cf}\u0640\u0621]/gu, '')
     .replace(/(\d)[,،٬](?=(\d{2}[,،٬])*\d{3}(?!\d))/g, '$1')
     .replaceAll('٫', '.')
-    .replace(VARIANT_PATTERN, (variant) => LETTERS_BY_VARIANT.get(variant) ?? variant)
     .toLowerCase();
   return normalized.match(/\d+\.\d+|[\p{L}\p{N}]+/gu) ?? [];
 }
