@@ -1,9 +1,9 @@
 import { convertToAsciiDigits } from './digits';
 import { convertToDariLetters } from './letters';
 
-const WRITTEN_WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
+const WRITTEN_WORD_PATTERN = /[\p{L}\p{M}]+/gu;
 
-/** Returns the normalized words of `text`. A decimal number stays one word. */
+/** Returns the normalized words of `text`. A word is a number, a run of letters or one emoji, so `5kg` is two. */
 export function getSearchWords(text: string): string[] {
   const normalized = convertToDariLetters(convertToAsciiDigits(text.normalize('NFKD')))
     .replaceAll('\u200c', ' ')
@@ -11,7 +11,7 @@ export function getSearchWords(text: string): string[] {
     .replace(/(\d)[,،٬](?=(\d{2}[,،٬])*\d{3}(?!\d))/g, '$1')
     .replaceAll('٫', '.')
     .toLowerCase();
-  return normalized.match(/\d+\.\d+|[\p{L}\p{N}]+/gu) ?? [];
+  return normalized.match(/\d+\.\d+|\p{N}+|\p{L}+|\p{So}/gu) ?? [];
 }
 
 /** Returns the stored form of `text`: a space precedes every word, so a word prefix is the substring ` prefix`. */
@@ -37,7 +37,7 @@ export function replaceWrittenWords(text: string, replacements: ReadonlyMap<stri
   return text.replace(WRITTEN_WORD_PATTERN, (word) => replacements.get(getSearchWords(word).join(' ')) ?? word);
 }
 
-/** Ignores case, punctuation and keyboard variants of a letter. A name without words, such as an emoji, is kept. */
+/** Ignores case, punctuation and keyboard variants of a letter. A name of punctuation alone is kept. */
 export function normalizeName(name: string): string {
   return buildSearchText(name) || name;
 }

@@ -51,6 +51,21 @@ describe('matching', () => {
     expect(await searchJournal('kar flo stock 7200')).toEqual(buildExactResult('Flour'));
   });
 
+  test.each([
+    ['کیلو', '۱۰کیلو برنج'],
+    ['۴۵۶', 'بل۴۵۶'],
+    ['5 kg', 'rice 5kg'],
+    ['5kg', 'rice 5 kg'],
+  ])('matches %s in %s, whether or not a space separates the number', async (query, description) => {
+    await addDescriptions(description);
+    expect(await searchJournal(query)).toEqual(buildExactResult(description));
+  });
+
+  test('matches an emoji', async () => {
+    await addDescriptions('Bread🍞', 'Taxi 🚕');
+    expect(await searchJournal('🍞')).toEqual(buildExactResult('Bread🍞'));
+  });
+
   test('matches a built-in category by its name in the active language', async () => {
     await addDescriptions('Tea');
     expect(await searchJournal('عمومی', {}, 'fa')).toEqual(buildExactResult('Tea'));
@@ -127,6 +142,11 @@ describe('correction', () => {
   test('keeps the other words as typed', async () => {
     await addDescriptions('۴ بوجی آرد');
     expect((await searchJournal('۴ بوچی آرد')).correctedQuery).toBe('۴ بوجی آرد');
+  });
+
+  test('corrects a word that is joined to a number', async () => {
+    await addDescriptions('۴بوجی آرد');
+    expect((await searchJournal('۴بوچی')).correctedQuery).toBe('۴بوجی');
   });
 
   test('spells the correction as the journal does', async () => {

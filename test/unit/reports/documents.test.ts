@@ -120,6 +120,11 @@ describe('expense report', () => {
     );
   });
 
+  test('omits a search of punctuation alone, which filters nothing', async () => {
+    const { renderExpenses } = await createPrintableBooks();
+    expect(parseTexts(await renderExpenses({ searchQuery: '?' }))).toEqual(parseTexts(await renderExpenses()));
+  });
+
   test('says that a mistyped search was corrected', async () => {
     const { addExpense, renderExpenses } = await createPrintableBooks();
     await addExpense({ description: 'Generator fuel' });

@@ -6,6 +6,7 @@ import { isolateText, joinCaptionParts } from '@/src/shared/lib/direction';
 import type { Language } from '@/src/shared/lib/language';
 import { sumAmounts } from '@/src/shared/lib/money';
 import { getCategoryName, getCurrencyName } from '@/src/shared/lib/recordNames';
+import { getSearchWords } from '@/src/shared/lib/searchText';
 
 import { buildFileName } from './fileName';
 import { formatPartLabel, formatPartRows, getPartPosition, type PartPosition } from './parts';
@@ -25,7 +26,7 @@ export function describeFilters(
   const lines: string[] = [];
   if (category) lines.push(t('reports.expenses.categoryFilter', { name: getCategoryName(category, language) }));
   if (vendor) lines.push(t('reports.expenses.vendorFilter', { name: vendor.name }));
-  if (query) lines.push(t('reports.expenses.searchFilter', { query }));
+  if (getSearchWords(query).length > 0) lines.push(t('reports.expenses.searchFilter', { query }));
   if (correctedQuery) lines.push(t('journals.correctedSearch', { query: correctedQuery }));
   return lines.length > 0 ? lines : [t('reports.expenses.unfiltered')];
 }
