@@ -2,6 +2,8 @@ import { normalizeUserText } from '@/src/shared/lib/userText';
 
 test.each([
   ['surrounding spaces', '  Shop till ', 'Shop till'],
+  ['surrounding direction marks', '\u200f EUR \u200e', 'EUR'],
+  ['a trailing zero-width space', '£\u200b', '£'],
   ['line breaks and tabs', 'Shop\r\n\ttill', 'Shop till'],
   ['a NUL character', 'Shop\u0000till', 'Shop till'],
   ['a bidi override', '\u202eShop', 'Shop'],
