@@ -1,5 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod/v3';
+
+import { sortByName } from '@/src/shared/lib/nameOrder';
 
 import type { Database, Orm } from '../database';
 import { getInsertionOrder, hasRows } from '../expressions';
@@ -19,10 +21,7 @@ export const vendorInputSchema = z.object({
 export type VendorInput = z.infer<typeof vendorInputSchema>;
 
 export function selectVendors(orm: Orm): Promise<Vendor[]> {
-  return orm
-    .select()
-    .from(vendors)
-    .orderBy(sql`${vendors.name} collate nocase`, getInsertionOrder(vendors));
+  return orm.select().from(vendors).orderBy(getInsertionOrder(vendors));
 }
 
 export async function selectVendor(orm: Orm, vendorId: string): Promise<Vendor> {
@@ -30,8 +29,8 @@ export async function selectVendor(orm: Orm, vendorId: string): Promise<Vendor> 
 }
 
 /** Returns all vendors by name, archived ones included. */
-export function listVendors(database: Database): Promise<Vendor[]> {
-  return database.read(selectVendors);
+export async function listVendors(database: Database): Promise<Vendor[]> {
+  return sortByName(await database.read(selectVendors));
 }
 
 export function getVendor(database: Database, vendorId: string): Promise<Vendor> {
