@@ -2,6 +2,7 @@ import { and, count, eq, inArray, isNotNull, lte } from 'drizzle-orm';
 
 import type { DateRange } from '@/src/shared/lib/isoDate';
 import { sumAmounts } from '@/src/shared/lib/money';
+import { sortByName } from '@/src/shared/lib/nameOrder';
 
 import type { Database, Orm } from '../database';
 import { buildAmountSum, getInsertionOrder, isInRange } from '../expressions';
@@ -98,7 +99,7 @@ async function selectVendorSpending(
     .groupBy(expenses.vendorId);
   const totalsByVendorId = new Map(rows.map(({ vendorId, ...totals }) => [vendorId, totals]));
 
-  return (await selectVendors(orm))
+  return sortByName(await selectVendors(orm))
     .flatMap((vendor) => {
       const totals = totalsByVendorId.get(vendor.id);
       return totals ? [{ vendor, ...totals }] : [];
