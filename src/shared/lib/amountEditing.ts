@@ -1,4 +1,10 @@
-import { type AmountFormat, convertToKeypadText, MAX_AMOUNT_TEXT_LENGTH, parseAmount } from './amountParser';
+import {
+  type AmountFormat,
+  convertToKeypadText,
+  MAX_AMOUNT_TEXT_LENGTH,
+  OPERATOR_PATTERN,
+  parseAmount,
+} from './amountParser';
 import { formatDecimal, localizeDigits } from './digits';
 import { isolateLeftToRight } from './direction';
 import type { Language } from './language';
@@ -13,8 +19,6 @@ export interface AmountDisplay {
   /** The typed expression, where the text has an operator. */
   expression: string | null;
 }
-
-const OPERATOR_PATTERN = /[+−×]/;
 
 function appendKey(expression: string, key: Exclude<AmountKey, 'backspace'>): string {
   if (OPERATOR_PATTERN.test(key)) return expression === '' ? '' : expression.replace(/[+−×.]$/, '') + key;

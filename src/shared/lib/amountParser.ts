@@ -3,6 +3,7 @@ import { convertToDariLetters } from './letters';
 import { MAX_AMOUNT } from './money';
 
 export const MAX_AMOUNT_TEXT_LENGTH = 120;
+export const OPERATOR_PATTERN = /[+−×]/;
 
 /** A quantity such as 2.25 may multiply a price even where the currency has fewer decimals. */
 const MIN_FACTOR_DECIMALS = 2;
@@ -68,7 +69,9 @@ function removeGrouping(operand: string): string {
   if (/^\d+[,،]\d{1,2}$/.test(operand)) return operand.replace(/[,،]/, '.');
 
   // One number has one kind of separator: `1,300 500` is two amounts.
-  const grouped = /[,،٬]/.test(operand) ? operand.replace(/[،٬]/g, ',') : operand.replaceAll(' ', ',');
+  if (operand.includes(' ') && /[,،٬]/.test(operand)) throw new AmountRefusalError('invalid_grouping');
+
+  const grouped = operand.replace(/[،٬ ]/g, ',');
   if (!/^(\d*|[1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d{2})+,\d{3})(\.\d*)?$/.test(grouped)) {
     throw new AmountRefusalError('invalid_grouping');
   }
@@ -134,8 +137,9 @@ export function parseAmount(text: string, format: AmountFormat): AmountParseResu
 /** Returns the minor units of `text`, or null if it is refused or is an expression. */
 export function parseSingleAmount(text: string, format: AmountFormat): number | null {
   const result = parseAmount(text, format);
-  const isExpression = /[+−×]/.test(normalizeText(text, format.units));
-  return result.isValid && !isExpression ? result.amount : null;
+  if (!result.isValid) return null;
+  const isExpression = OPERATOR_PATTERN.test(normalizeText(text, format.units));
+  return isExpression ? null : result.amount;
 }
 
 /** Returns `text` as the keypad would have typed it (`۱٬۸۰۰ * 4` is `1800×4`), or null if a number is malformed. */
