@@ -280,7 +280,7 @@ describe('from other screens', () => {
     const { database, services } = await createTestBooks();
     await updateSettings(database, { lastBackupAt: new Date(2027, 0, 5, 23).toISOString() });
     await launchApp(services, '/settings');
-    expect(await screen.findByText('Last made 3 days ago')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Last made 3 days ago' })).toBeOnTheScreen();
   });
 
   test('the Settings row opens the backup screen', async () => {

@@ -7,7 +7,7 @@ import { setKeyboardHeight } from '../support/keyboard';
 
 async function openJournal({ windowHeight = 568, isKeyboardVisible = true } = {}) {
   Dimensions.set({ window: { width: 320, height: windowHeight, scale: 2, fontScale: 1 } });
-  setKeyboardHeight(isKeyboardVisible ? 260 : 0);
+  setKeyboardHeight(260, { isVisible: isKeyboardVisible });
 
   const { services, addExpense } = await createTestBooks();
   await addExpense({ amount: 250_00 });

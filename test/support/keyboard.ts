@@ -1,7 +1,7 @@
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
-/** Takes effect from the next render, and lasts until the next call. A `height` of 0 hides the keyboard. */
-export function setKeyboardHeight(height: number) {
-  const keyboardState = { ...KeyboardController.state(), isVisible: height > 0, height };
+/** Sets the keyboard from the next render until the next call. By default, a `height` of 0 hides it. */
+export function setKeyboardHeight(height: number, { isVisible = height > 0 } = {}) {
+  const keyboardState = { ...KeyboardController.state(), isVisible, height };
   jest.mocked(useKeyboardState).mockImplementation((selectState) => selectState!(keyboardState));
 }

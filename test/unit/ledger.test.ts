@@ -146,8 +146,9 @@ test('the summary totals the month with both boundary days', async () => {
 
 test('the summary counts the entries of all time', async () => {
   const { database, accountId, addEntry } = await createAccountWithDeposits(0);
-  for (const date of ['2026-12-31', '2027-01-01', '2027-02-01']) await addEntry(accountId, 1_00, { date });
-  expect((await getAccountSummary(database, accountId, JANUARY)).entryCount).toBe(3);
+  for (const date of ['2026-12-31', '2027-01-01']) await addEntry(accountId, 1_00, { date });
+  for (const date of ['2027-01-31', '2027-02-01']) await addEntry(accountId, -1_00, { date });
+  expect((await getAccountSummary(database, accountId, JANUARY)).entryCount).toBe(4);
 });
 
 describe('query plans', () => {
